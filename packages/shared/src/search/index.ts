@@ -1,0 +1,3 @@
+export { foldCharacters } from './folding';
+export * from './matchRanges';
+export * from './searchText';
