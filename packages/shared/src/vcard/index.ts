@@ -1,0 +1,2 @@
+export * from './personName';
+export * from './writer';
