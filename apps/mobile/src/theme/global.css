@@ -1,0 +1,16 @@
+html {
+  -webkit-font-smoothing: antialiased;
+}
+
+/* This amber has a contrast of 3 against the app bar and against the surfaces of both themes. */
+#root :focus-visible,
+[aria-modal] :focus-visible {
+  outline: 2px solid #bd7b00;
+  outline-offset: -2px;
+}
+
+/* The frame around a text input shows its focus. */
+#root :is(input:not([role='switch']), textarea):focus-visible,
+[aria-modal] :is(input:not([role='switch']), textarea):focus-visible {
+  outline: none;
+}

@@ -1,0 +1,3 @@
+export * from './preferences';
+export * from './ThemeProvider';
+export * from './tokens';
