@@ -1,0 +1,50 @@
+import { MAX_IMPORT_ROWS } from '@deckle/shared';
+import { classifyColumns, scoreHeaderRow } from './columns';
+import type { ContactRow, RowFault } from './contact';
+import { readRowContact } from './rowContact';
+
+/** The header is looked for among this many leading non-empty rows. */
+export const HEADER_SEARCH_ROWS = 20;
+/** Bounds a table while it is read, before its title and header rows are known. */
+export const MAX_TABLE_ROWS = MAX_IMPORT_ROWS + HEADER_SEARCH_ROWS;
+export const MAX_COLUMNS = 512;
+export const MAX_ROW_LENGTH = 2 ** 20;
+
+/** A non-empty row. `row` counts from 1 and includes empty rows, as a spreadsheet's row numbers do. */
+export interface TableRow {
+  row: number;
+  cells: string[];
+  fault?: RowFault;
+}
+
+export interface Table {
+  rows: TableRow[];
+  sheetName?: string;
+  /** True for delimited text, where a cell past the header means that an unquoted delimiter shifted the row. */
+  isDelimited: boolean;
+}
+
+/** Returns the index and the score of the row of `rows` that is most like a header. A score of 0 means none is. */
+export function findHeaderRow(rows: TableRow[]): { index: number; score: number } {
+  const scores = rows.slice(0, HEADER_SEARCH_ROWS).map(({ cells }) => scoreHeaderRow(cells));
+  const score = Math.max(0, ...scores);
+  return { index: scores.indexOf(score), score };
+}
+
+/** Yields one result for each row of `table` below its header. Repetitions of the header are skipped. */
+export function* readTableContacts({ rows, sheetName, isDelimited }: Table): Generator<ContactRow> {
+  const header = findHeaderRow(rows);
+  if (header.score === 0) {
+    if (rows[0]) yield { row: rows[0].row, sheetName, fault: 'headerMissing' };
+    return;
+  }
+  const headerCells = rows[header.index]?.cells ?? [];
+  const columns = classifyColumns(headerCells);
+  for (const { row, cells, fault } of rows.slice(header.index + 1)) {
+    if (fault) yield { row, sheetName, fault };
+    else if (isDelimited && cells.slice(columns.length).some(Boolean)) yield { row, fault: 'extraCells' };
+    else if (cells.some((cell, index) => cell !== headerCells[index])) {
+      yield { row, sheetName, contact: readRowContact(columns, cells) };
+    }
+  }
+}
