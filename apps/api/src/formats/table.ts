@@ -1,12 +1,13 @@
-import { MAX_IMPORT_ROWS } from '@deckle/shared';
+import { exchangeErrors, MAX_IMPORT_ROWS } from '@deckle/shared';
+import { ApiError } from '../lib/apiError';
 import { classifyColumns, scoreHeaderRow } from './columns';
 import type { ContactRow, RowFault } from './contact';
 import { readRowContact } from './rowContact';
 
 /** The header is looked for among this many leading non-empty rows. */
-export const HEADER_SEARCH_ROWS = 20;
+const HEADER_SEARCH_ROWS = 20;
 /** Bounds a table while it is read, before its title and header rows are known. */
-export const MAX_TABLE_ROWS = MAX_IMPORT_ROWS + HEADER_SEARCH_ROWS;
+const MAX_TABLE_ROWS = MAX_IMPORT_ROWS + HEADER_SEARCH_ROWS;
 export const MAX_COLUMNS = 512;
 export const MAX_ROW_LENGTH = 2 ** 20;
 
@@ -24,8 +25,17 @@ export interface Table {
   isDelimited: boolean;
 }
 
+/** Appends `row` to `table` unless it is empty. Throws as soon as the table has too many rows. */
+export function addTableRow({ rows }: Table, { row, cells, fault }: TableRow): void {
+  const lastIndex = cells.findLastIndex((cell) => cell.trim());
+  if (lastIndex < 0 && !fault) return;
+  if (rows.length === MAX_TABLE_ROWS) throw new ApiError(exchangeErrors.import_too_many_rows);
+  const isTooLong = lastIndex >= MAX_COLUMNS || cells.reduce((sum, cell) => sum + cell.length, 0) > MAX_ROW_LENGTH;
+  rows.push(isTooLong ? { row, cells: [], fault: 'tooLong' } : { row, cells: cells.slice(0, MAX_COLUMNS), fault });
+}
+
 /** Returns the index and the score of the row of `rows` that is most like a header. A score of 0 means none is. */
-export function findHeaderRow(rows: TableRow[]): { index: number; score: number } {
+export function findHeaderRow(rows: { cells: string[] }[]): { index: number; score: number } {
   const scores = rows.slice(0, HEADER_SEARCH_ROWS).map(({ cells }) => scoreHeaderRow(cells));
   const score = Math.max(0, ...scores);
   return { index: scores.indexOf(score), score };
@@ -47,4 +57,11 @@ export function* readTableContacts({ rows, sheetName, isDelimited }: Table): Gen
       yield { row, sheetName, contact: readRowContact(columns, cells) };
     }
   }
+}
+
+/** Throws if `tables` have more than `MAX_IMPORT_ROWS` rows below their headers. */
+export function assertRowLimit(tables: Table[]): void {
+  if (tables.reduce((sum, { rows }) => sum + rows.length, 0) <= MAX_IMPORT_ROWS) return;
+  const dataRowCount = tables.reduce((sum, { rows }) => sum + rows.length - findHeaderRow(rows).index - 1, 0);
+  if (dataRowCount > MAX_IMPORT_ROWS) throw new ApiError(exchangeErrors.import_too_many_rows);
 }
