@@ -1,0 +1,65 @@
+import { parse as parseHostname } from 'tldts';
+import { sliceSegment, type Segment } from '../text/segments';
+import type { Contact } from './contact';
+import { findLabelBefore } from './labels';
+
+const HOST_LABEL = '[\\p{Script=Latin}\\d][\\p{Script=Latin}\\d-]*';
+const COMMON_SUFFIX = '(?:com?|net|org|edu|gov|jp|uk|br|cn|au|de|fr)(?![\\p{L}\\d])';
+/** A dot, or what OCR makes of one before a common suffix: a comma, or a dot with a space beside it. */
+const DOT = `(?:\\.|(?: ?[.,] ?)(?=${COMMON_SUFFIX}))`;
+const EMAIL_ADDRESS = new RegExp(
+  `(?<label>e-?mail(?=[a-z\\d]{2}))?(?<value>[\\p{Script=Latin}\\d][\\p{Script=Latin}\\d._%+'-]* ?@ ?${HOST_LABEL}(?:${DOT}${HOST_LABEL})*)`,
+  'dgiu',
+);
+const SCHEME = 'https?(?: ?[:;.] ?[/l|]{2}|:? ?/{1,2}|:) ?';
+const URL_PATTERN = new RegExp(
+  `(?:url|web|site)??(?<value>(?<prefix>${SCHEME}(?:www[., ] ?)?|www[.,] ?)${HOST_LABEL}(?:${DOT}${HOST_LABEL})*(?:/[\\w./~%?=&#+-]*)?)`,
+  'dgiu',
+);
+const BARE_DOMAIN = new RegExp(
+  `(?<![@\\w.-])(?<value>${HOST_LABEL}(?:\\.${HOST_LABEL})+(?:/[\\w./~%?=&#+-]*)?)`,
+  'dgiu',
+);
+
+function findContacts(row: Segment, pattern: RegExp, fieldKey: 'email' | 'website'): Contact[] {
+  return [...row.text.matchAll(pattern)].map((match) => {
+    const [start, end] = match.indices?.groups?.value ?? [0, 0];
+    const label = findLabelBefore(row.text.slice(0, start), [fieldKey]);
+    const segment = sliceSegment(row, start, end);
+    return { value: segment.text, segment, labeledSegment: sliceSegment(row, label?.start ?? start, end) };
+  });
+}
+
+function repairPunctuation(text: string): string {
+  return text.replace(/www /i, 'www.').replaceAll(' ', '').replaceAll(',', '.');
+}
+
+function toUrl(text: string): string {
+  const scheme = /^http(?!s)/i.test(text) ? 'http' : 'https';
+  return `${scheme}://${repairPunctuation(text.replace(new RegExp(`^${SCHEME}`, 'i'), ''))}`;
+}
+
+/** Tells a domain from abbreviations such as "Co.Ltd" and "St.James". */
+function isBareDomain(text: string): boolean {
+  const { isIcann, publicSuffix, domainWithoutSuffix } = parseHostname(text);
+  const hasKnownSuffix = isIcann === true || publicSuffix === 'example';
+  const hasDomainCase = /\.[a-z]+(?:\/|$)|\.(?:COM|NET|ORG|CO\.)/.test(text);
+  return hasKnownSuffix && hasDomainCase && /\p{L}/u.test(domainWithoutSuffix ?? '') && text.indexOf('.') > 2;
+}
+
+/** Finds the text of a row that has an at sign between two words. The values may be invalid addresses. */
+export function findEmailAddresses(row: Segment): Contact[] {
+  return findContacts(row, EMAIL_ADDRESS, 'email')
+    .filter(({ value }) => !value.includes(' @') || isBareDomain(repairPunctuation(value.split('@')[1] ?? '')))
+    .map((contact) => ({ ...contact, value: repairPunctuation(contact.value) }));
+}
+
+/** Finds the URLs and bare domains of a row that has no e-mail address. */
+export function findUrls(row: Segment): Contact[] {
+  const prefixedUrls = findContacts(row, URL_PATTERN, 'website');
+  const urls =
+    prefixedUrls.length > 0
+      ? prefixedUrls
+      : findContacts(row, BARE_DOMAIN, 'website').filter(({ value }) => isBareDomain(value));
+  return urls.map((contact) => ({ ...contact, value: toUrl(contact.value) }));
+}

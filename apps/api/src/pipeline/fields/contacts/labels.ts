@@ -1,0 +1,40 @@
+import { hasCjk } from '../text/scripts';
+import { findTerms, tagText, type Term, type TermCategory } from '../vocabulary/terms';
+
+export interface Label {
+  /** More than one for a combined label such as "Tel/Fax". */
+  terms: Term[];
+  start: number;
+  end: number;
+}
+
+const ONLY_PUNCTUATION = /^[^\p{L}\p{N}]*$/u;
+
+/** Rejects the "F" of "6F" and the "C" of "Block C" in the column to the left. */
+function isStandalone(text: string, term: Term): boolean {
+  if (term.end - term.start > 2 || hasCjk(term.text)) return true;
+  const textBefore = text.slice(0, term.start);
+  return !/[\d-]$/.test(textBefore) && !(/[\p{L}\d] $/u.test(textBefore) && text.includes('\t', term.end));
+}
+
+/** Returns the run of label terms at the end of `text`, which is what precedes a value on its row. */
+export function findLabelBefore(text: string, categories: TermCategory[]): Label | undefined {
+  const candidates = findTerms(tagText(text), ...categories).filter((term) => isStandalone(text, term));
+  const terms: Term[] = [];
+  let start = text.length;
+  for (;;) {
+    const term = candidates.find(({ end }) => end <= start && ONLY_PUNCTUATION.test(text.slice(end, start)));
+    if (!term || (terms.length > 0 && /[\t|]/.test(text.slice(term.end, start)))) break;
+    terms.unshift(term);
+    start = term.start;
+  }
+  return terms.length > 0 ? { terms, start, end: text.length } : undefined;
+}
+
+/** Returns the label at the start of `text`, which is what follows a value, if it is bracketed or ends its column. */
+export function findLabelAfter(text: string, categories: TermCategory[]): Label | undefined {
+  const term = findTerms(tagText(text), ...categories).findLast(
+    ({ start, end }) => /^[ ([-]*$/.test(text.slice(0, start)) && /^\.? ?(?:[)\]\t|•·/,]|$)/.test(text.slice(end)),
+  );
+  return term && { terms: [term], start: 0, end: term.end };
+}

@@ -1,0 +1,94 @@
+import { countMatches } from '../text/scripts';
+import { sliceSegment, type Segment } from '../text/segments';
+import { endsWithTerm, tagText, type Term, type TermCategory } from '../vocabulary/terms';
+import type { Contact } from './contact';
+import { findLabelAfter, findLabelBefore } from './labels';
+
+export interface PhoneNumber extends Contact {
+  labelTerms: Term[];
+}
+
+interface Range {
+  start: number;
+  end: number;
+}
+
+export const PHONE_LABELS: TermCategory[] = ['phone', 'mobile', 'fax', 'lineQualifiers'];
+
+const KANJI_DIGITS = '〇一二三四五六七八九';
+const DIGIT_LOOKALIKES: Record<string, string> = { O: '0', o: '0', '○': '0', l: '1', I: '1', S: '5', B: '8' };
+const DIGIT_RUN = /(?:\(? ?\+ ?|\()?\d(?:(?: ?[-.()] ?| |\) ?[-.(] ?|[-.]\()?\d|(?<=(?<![\d-] ?)0\d{1,4}) ?\/ ?\d)+/g;
+const MIN_DIGIT_COUNT = 6;
+const MIN_UNLABELED_DIGIT_COUNT = 7;
+const MAX_DIGIT_COUNT = 15;
+/** ZIP+4, Brazilian and Portuguese postal codes, year ranges, dates, Japanese block numbers and Brazilian tax IDs. */
+const OTHER_NUMBER =
+  /^(?:\d{5}-\d{3}|\d\d\.\d{3}-\d{3}|\d{4}-\d{3}|(?:19|20)\d\d ?- ?(?:19|20)\d\d|\d\d?[./]\d\d?[./]\d{4}|[1-9]\d?-\d\d?-\d\d?[- ]\d{3,4}|\d{2,3}\.\d{3}\.\d{3}-\d\d)$/;
+
+function countDigits(text: string): number {
+  return countMatches(text, /\d/g);
+}
+
+/** Returns `text`, at the same length, with kanji numerals, dashes and letters among digits replaced by ASCII. */
+function normalizeDigits(text: string): string {
+  return text
+    .replace(/[〇○一二三四五六七八九][〇○O0一二三四五六七八九\p{Pd}ー−|丨()・ ]{7,}/gu, (run) =>
+      run.replace(/[〇一二三四五六七八九]/g, (digit) => String(KANJI_DIGITS.indexOf(digit))).replace(/[|丨]/g, '-'),
+    )
+    .replace(/[\p{Pd}−]|(?<=\d)[ー一・·•](?=\d)/gu, '-')
+    .replace(/(?<!\p{Script=Latin})[\dOo○lISB][\dOo○lISB().-]{5,}(?!\p{Script=Latin})/gu, (run) =>
+      countDigits(run) < 4 ? run : run.replace(/\D/g, (letter) => DIGIT_LOOKALIKES[letter] ?? letter),
+    );
+}
+
+/** Splits a run with too many digits for one number at the gap nearest its middle. */
+function splitDigitRun(text: string, { start, end }: Range): Range[] {
+  const run = text.slice(start, end);
+  const maxDigitCount = /^\(? ?(?:\+|00)/.test(run) ? MAX_DIGIT_COUNT : 13;
+  if (countDigits(run) <= maxDigitCount) return [{ start, end }];
+  const [gap] = [...run.matchAll(run.includes(' - ') ? / - /g : /(?<=\d) (?=[\d(])/g)].sort(
+    (first, second) => Math.abs(first.index - run.length / 2) - Math.abs(second.index - run.length / 2),
+  );
+  if (!gap) return [];
+  return [
+    ...splitDigitRun(text, { start, end: start + gap.index }),
+    ...splitDigitRun(text, { start: start + gap.index + gap[0].length, end }),
+  ];
+}
+
+function isPlausibleWithoutLabel(number: string, textBefore: string, textAfter: string, isJapanese: boolean): boolean {
+  const digitCount = countDigits(number);
+  if (digitCount < MIN_UNLABELED_DIGIT_COUNT || OTHER_NUMBER.test(number)) return false;
+  if (/^[(+]/.test(number)) return true;
+  const columnBefore = tagText((textBefore.split(/[\t|•·]/).at(-1) ?? '').replace(/\b(?:no|nr|n[º°])\W*$/i, ''));
+  const isPostalCode = isJapanese
+    ? digitCount < 9
+    : digitCount === 9 && endsWithTerm(columnBefore, 'stateCodes', 'regions');
+  const isIdentifier = endsWithTerm(columnBefore, 'noticeWords') || /(?:[A-Z]{2}|[#第〒] ?)$/.test(textBefore);
+  const isInsideText = /\p{L}{2}\W*$/u.test(columnBefore.text) || /^ ?\p{L}{2}|^\/\d{4}-\d\d\b/u.test(textAfter);
+  const hasPhoneShape = digitCount >= 10 || /\d{3}[-.]\d{4}$/.test(number);
+  return !isPostalCode && !isIdentifier && (hasPhoneShape || !isInsideText);
+}
+
+/** Finds the phone and fax numbers of a row, each with the label before or after it. */
+export function findPhoneNumbers(row: Segment, isJapanese: boolean): PhoneNumber[] {
+  const text = normalizeDigits(row.text);
+  const ranges = [...text.matchAll(DIGIT_RUN)]
+    .flatMap(({ 0: run, index }) => splitDigitRun(text, { start: index + run.search(/\S/), end: index + run.length }))
+    .filter(({ start, end }) => countDigits(text.slice(start, end)) >= MIN_DIGIT_COUNT);
+  let consumedEnd = 0;
+  return ranges.flatMap(({ start, end }, index) => {
+    const value = text.slice(start, end).replace(/ ?\/ ?/, ' ');
+    const textBefore = text.slice(consumedEnd, start);
+    const textAfter = text.slice(end, ranges[index + 1]?.end);
+    const labelBefore = findLabelBefore(textBefore, PHONE_LABELS);
+    const labelAfter = findLabelAfter(textAfter, PHONE_LABELS);
+    const labelTerms = [...(labelBefore?.terms ?? []), ...(labelAfter?.terms ?? [])];
+    const hasWordLabel = labelTerms.some((term) => term.text.length > 1) && !(isJapanese && countDigits(value) === 7);
+    if (!hasWordLabel && !isPlausibleWithoutLabel(value, textBefore, textAfter, isJapanese)) return [];
+    const labeledStart = labelBefore ? consumedEnd + labelBefore.start : start;
+    consumedEnd = end + (labelAfter?.end ?? 0);
+    const labeledSegment = sliceSegment(row, labeledStart, consumedEnd);
+    return [{ value, segment: sliceSegment(row, start, end), labeledSegment, labelTerms }];
+  });
+}

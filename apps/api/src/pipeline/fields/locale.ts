@@ -1,0 +1,49 @@
+import { isSupportedCountry, parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/max';
+import type { FieldAssignment } from '../types';
+import { CJK_CLASS, countMatches } from './text/scripts';
+
+export interface CardLocale {
+  language: FieldAssignment['language'];
+  /** The country whose numbering plan applies to numbers without a country code. */
+  country: CountryCode | undefined;
+}
+
+const OTHER_SCRIPT_LETTER = new RegExp(`(?![\\p{Script=Latin}\\p{Script=Common}${CJK_CLASS}])\\p{L}`, 'gu');
+const JAPANESE_MARKER =
+  /[\p{Script=Hiragana}\p{Script=Katakana}]{2}|[〒県]|会社|丁目|東京|携帯|営業|取締|\.jp\b|\+81/gu;
+const CHINESE_MARKER =
+  /公司|地址|[电话传邮经总务业际东广华术师厦场销售网址傳號臺樓]|手[机機]|\.(?:cn|tw|hk)\b|\+8(?:6|86|52)/gu;
+const MIN_SCRIPT_LETTER_COUNT = 4;
+
+/** Address formats that identify a country. */
+const COUNTRY_PATTERNS: [CountryCode, RegExp][] = [
+  ['AU', /\b(?:NSW|VIC|QLD|WA|SA|TAS|ACT|NT),? \d{4}\b/],
+  ['US', /\b[A-Z]{2},? \d{5}(?!-\d{3}\b)\b/],
+  ['GB', /\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b/],
+  ['BR', /\b\d{5}-\d{3}\b|\(\d\d\) ?\d{4,5}-\d{4}|\b(?:Rua|Fone|CEP)\b/i],
+];
+
+function detectLanguage(text: string): CardLocale['language'] {
+  const cjkCount = text.match(new RegExp(`[${CJK_CLASS}](?: ?[${CJK_CLASS}])+`, 'gu'))?.join('').length ?? 0;
+  const otherCount = countMatches(text, OTHER_SCRIPT_LETTER);
+  if (Math.max(cjkCount, otherCount) < MIN_SCRIPT_LETTER_COUNT) return 'en';
+  if (otherCount > cjkCount) return 'other';
+  return countMatches(text, CHINESE_MARKER) > countMatches(text, JAPANESE_MARKER) ? 'zh' : 'ja';
+}
+
+function detectCountry(text: string, language: CardLocale['language']): CountryCode | undefined {
+  if (language === 'ja') return 'JP';
+  const internationalNumber = /\+\d[\d ().-]{7,}/.exec(text)?.[0] ?? '';
+  const topLevelDomain = /(?:@|www\.)[\w.-]+\.(?!co|io|me|ai|tv)([a-z]{2})(?![\w.])/.exec(text)?.[1] ?? '';
+  const domainCountry = topLevelDomain.toUpperCase().replace('UK', 'GB');
+  return (
+    parsePhoneNumberFromString(internationalNumber)?.country ??
+    (isSupportedCountry(domainCountry) ? domainCountry : undefined) ??
+    (language === 'zh' ? 'CN' : COUNTRY_PATTERNS.find(([, pattern]) => pattern.test(text))?.[0])
+  );
+}
+
+export function detectLocale(text: string): CardLocale {
+  const language = detectLanguage(text);
+  return { language, country: detectCountry(text, language) };
+}

@@ -1,0 +1,93 @@
+import { countMatches, hasCjk } from '../text/scripts';
+import { findTerms, hasTerm, tagText, type TaggedText } from '../vocabulary/terms';
+import { COLUMN_SEPARATOR } from './boundaries';
+import type { Candidate } from './candidates';
+import { isNotice, measureProminence, measureSizeChange, type FieldModel } from './features';
+
+const NUMERAL = '[\\d〇一二三四五六七八九十]';
+const POSTAL_CODE = new RegExp(
+  [
+    `(?<!${NUMERAL}|-)${NUMERAL}{3}[\\p{Pd}ー−]${NUMERAL}{4}(?![\\d-])`, // Japan
+    '\\b\\d{4,5}-\\d{3,4}\\b', // Brazil, Portugal, ZIP+4
+    '\\b[A-Z]{1,2}\\d[A-Z\\d]? ?\\d[A-Z]{2}\\b', // United Kingdom
+    '\\b[A-Z]\\d[A-Z] ?\\d[A-Z]\\d\\b', // Canada
+    '\\b(?:NSW|VIC|QLD|WA|SA|TAS|ACT|NT),? ?\\d{4}\\b', // Australia
+    '(?<=\\p{L}[.,]?[ :–-]{0,3})(?:\\d{5,6}|\\d{3} \\d{3})(?![\\d:-])', // after a state or city
+    '(?<=^|[,\\n\\t|•·–-] ?|\\d )(?:\\d{5}|\\d{3} \\d\\d|\\d\\d-\\d{3}|\\d{4} ?[A-Z]{2}|\\d{4}(?= \\p{L}+(?: \\p{Lu})?$)) (?=\\p{Lu})', // before a city
+  ].join('|'),
+  'gu',
+);
+const CJK_DISTRICT = /[^\s\d][都道府県省市区區郡町村镇鎮县縣乡]/gu;
+const CJK_BLOCK_NUMBER = new RegExp(
+  `${NUMERAL} ?(?:丁目|番|[号號])|\\p{L} ?${NUMERAL}{1,4}[\\p{Pd}ー−の]${NUMERAL}{1,3}(?!${NUMERAL})`,
+  'u',
+);
+
+export function hasPostalCode({ text }: TaggedText): boolean {
+  return text.includes('〒') || countMatches(text, POSTAL_CODE) > 0;
+}
+
+/** Whether the text has a street with a house number, or a CJK block number. */
+export function hasStreet(tagged: TaggedText): boolean {
+  if (hasCjk(tagged.text)) return CJK_BLOCK_NUMBER.test(tagged.text);
+  return /\d|\bs\/n\b/i.test(tagged.text) && hasTerm(tagged, 'streetWords');
+}
+
+function hasRegion(tagged: TaggedText): boolean {
+  const hasStateCode = findTerms(tagged, 'stateCodes').some(
+    ({ start, end }) =>
+      /^[A-Z]+$/.test(tagged.text.slice(start, end)) && /\p{L} ?[,/–-] ?$/u.test(tagged.text.slice(0, start)),
+  );
+  return hasStateCode || hasTerm(tagged, 'regions') || countMatches(tagged.text, CJK_DISTRICT) >= 2;
+}
+
+function hasBuilding(tagged: TaggedText): boolean {
+  return hasTerm(tagged, 'buildingWords') || /\d ?\/?F\b|#\d/.test(tagged.text);
+}
+
+/** Returns how much one line or column looks like a part of an address, from -1 to 1. */
+function measureAddressEvidence(part: TaggedText): number {
+  if (hasPostalCode(part) || hasStreet(part)) return 1;
+  if (hasTerm(part, 'legalForms', 'titles', 'noticeWords', 'departmentUnits')) return -1;
+  const hasNumber = new RegExp(NUMERAL).test(part.text);
+  if (hasBuilding(part)) return hasNumber ? 1 : 0.6;
+  if (hasTerm(part, 'businessWords', 'sloganWords', 'phone', 'mobile', 'fax', 'extension')) return -1;
+  if (hasRegion(part) || hasTerm(part, 'streetWords')) return 0.6;
+  return hasNumber && /\p{L}{3}/u.test(part.text) ? 0.4 : -0.8;
+}
+
+function sumPartEvidence({ phrases }: Candidate): number {
+  const parts = phrases.flatMap((phrase) => {
+    const columns = phrase.text.split(COLUMN_SEPARATOR);
+    return columns.length === 1 ? [phrase] : columns.map(tagText);
+  });
+  return parts.reduce((sum, part) => sum + measureAddressEvidence(part), 0);
+}
+
+/** Counts the lines that start a further address: a second postal code, or a second street. */
+function countExtraAddresses({ phrases }: Candidate): number {
+  const postalCodeCount = phrases.filter(
+    (phrase) => hasPostalCode(phrase) && !/^\d{4,5} \D+$/.test(hasStreet(phrase) ? phrase.text : ''),
+  ).length;
+  const streetCount = phrases.filter(
+    (phrase) => hasStreet(phrase) && !hasBuilding(phrase) && !hasPostalCode(phrase),
+  ).length;
+  return Math.max(1, postalCodeCount, streetCount) - 1;
+}
+
+export const ADDRESS_MODEL: FieldModel = {
+  bias: -4.5,
+  features: {
+    label: [4, ({ phrases }) => phrases[0]?.opening.isAddressLabel === true],
+    postalCode: [3, hasPostalCode],
+    street: [3.5, hasStreet],
+    region: [2.5, hasRegion],
+    addressParts: [3, sumPartEvidence],
+    extraAddresses: [-7, countExtraAddresses],
+    notice: [-4, isNotice],
+    legalForm: [-3, (candidate) => hasTerm(candidate, 'legalForms') && !/\bCO,? \d/.test(candidate.text)],
+    prominence: [-2, (candidate, context) => Math.max(0, measureProminence(candidate, context) - 0.3)],
+    sizeChange: [-2, measureSizeChange],
+  },
+  relations: {},
+};

@@ -1,0 +1,47 @@
+import { getDomainWithoutSuffix, getHostname } from 'tldts';
+import { isFreeMailDomain } from '../../../lib/freeMailDomains';
+import type { FieldDrafts, Suspect } from '../drafts';
+import type { CardLocale } from '../locale';
+import { getExtent, getMedian } from '../text/geometry';
+import type { Segment } from '../text/segments';
+import { getCoverage, tagText } from '../vocabulary/terms';
+import { listCandidates } from './candidates';
+import { TEXT_FIELD_KEYS, type SideContext } from './features';
+import { getMarginals, searchHypotheses } from './jointSearch';
+
+/** An empty field is reported as possibly missed when the other hypotheses give it at least this probability. */
+const MIN_SUSPECT_PROBABILITY = 0.12;
+
+export function createSideContext(rows: Segment[], { email, website }: FieldDrafts, locale: CardLocale): SideContext {
+  const [mailbox, emailDomain] = email?.value.split('@') ?? [];
+  const textSizes = rows.filter(({ text }) => text.length > 2).map((row) => getExtent(row).textSize);
+  return {
+    ...locale,
+    mailboxes: mailbox && getCoverage(tagText(mailbox), 'genericMailboxes') < 1 ? [mailbox] : [],
+    domainNames: [emailDomain, getHostname(website?.value ?? '')].flatMap((hostname) =>
+      hostname && !isFreeMailDomain(hostname) ? (getDomainWithoutSuffix(hostname) ?? []) : [],
+    ),
+    medianTextSize: Math.max(1, getMedian(textSizes)),
+    maxTextSize: Math.max(1, ...textSizes),
+  };
+}
+
+/** Assigns the fields that have no pattern: name, company, title, department, address and the readings. */
+export function assignTextFields(rows: Segment[], context: SideContext): { drafts: FieldDrafts; suspects: Suspect[] } {
+  const hypotheses = searchHypotheses(listCandidates(rows), context);
+  const drafts: FieldDrafts = {};
+  const suspects: Suspect[] = [];
+  for (const fieldKey of TEXT_FIELD_KEYS) {
+    const chosen = hypotheses[0]?.selection[fieldKey];
+    const marginals = getMarginals(hypotheses, fieldKey);
+    const assignmentProbability = marginals.get(chosen) ?? 0;
+    if (chosen) {
+      drafts[fieldKey] = { value: chosen.text.replaceAll('\t', ' '), segment: chosen.segment, assignmentProbability };
+    } else if (1 - assignmentProbability >= MIN_SUSPECT_PROBABILITY) {
+      suspects.push(
+        ...[...marginals.keys()].flatMap((candidate) => (candidate ? { fieldKey, segment: candidate.segment } : [])),
+      );
+    }
+  }
+  return { drafts, suspects };
+}

@@ -1,0 +1,63 @@
+import { CJK_CLASS, hasCjk } from '../text/scripts';
+import { findTerms, tagText } from '../vocabulary/terms';
+
+/** A position in a row where one field may end and another begin. The separator runs from `start` to `end`. */
+export interface Boundary {
+  start: number;
+  end: number;
+  /** How strongly the text on both sides belongs together: 0 at a column gap, 1 between two Latin words. */
+  cohesion: number;
+  /** Whether the separator is a label such as "Address:". */
+  isAddressLabel?: boolean;
+}
+
+/** Column gaps, bars, bullets, and dashes and slashes between spaces. */
+export const COLUMN_SEPARATOR = /\s*[\t|•·●■◆]\s*| [/\p{Pd}] /gu;
+
+const SEPARATORS: [pattern: RegExp, cohesion: number][] = [
+  [COLUMN_SEPARATOR, 0],
+  [/ ?[,:;/–—] ?| (?=\()/g, 0.3],
+  [new RegExp(`(?<=[${CJK_CLASS}]) | (?=[${CJK_CLASS}〒])`, 'gu'), 0.35],
+  [new RegExp(`(?<=[${CJK_CLASS}])(?=[A-Z(])|(?<=[a-z])(?=[${CJK_CLASS}])|(?=〒)|・`, 'gu'), 0.6],
+  [/ /g, 1],
+];
+const TERM_EDGE_COHESION = 0.6;
+
+/** CJK text has no spaces, so the edges of titles, department suffixes and legal forms are boundaries too. */
+function findTermEdges(text: string): Boundary[] {
+  if (!hasCjk(text)) return [];
+  const terms = findTerms(tagText(text), 'titles', 'departmentSuffixes', 'legalForms');
+  return terms
+    .filter(({ end }) => !terms.some((other) => other.start < end && end < other.end))
+    .map(({ end }) => ({ start: end, end, cohesion: TERM_EDGE_COHESION }));
+}
+
+function findAddressLabels(text: string): Boundary[] {
+  return findTerms(tagText(text), 'address').flatMap(({ start, end }) => {
+    const isLetter = end - start === 1;
+    const separator = (isLetter ? /^(?:\s?[:.|]\s?|\t| (?=\d))/ : /^[.\s]*[:|】\])]?\s*/).exec(text.slice(end));
+    const isLabel = separator && /(?:^|[\t|] ?)[【[(]?$/.test(text.slice(0, start)) && /[\d市]/.test(text.slice(end));
+    return isLabel ? [{ start, end: end + separator[0].length, cohesion: 0, isAddressLabel: true }] : [];
+  });
+}
+
+/** Returns the boundaries of a row in order, its two ends included. */
+export function findBoundaries(text: string): Boundary[] {
+  const proposals = [
+    ...findAddressLabels(text).reverse(),
+    ...[0, text.length].map((offset) => ({ start: offset, end: offset, cohesion: 0 })),
+    ...SEPARATORS.flatMap(([pattern, cohesion]) =>
+      [...text.matchAll(pattern)].map(({ 0: separator, index }) => ({
+        start: index,
+        end: index + separator.length,
+        cohesion,
+      })),
+    ),
+    ...findTermEdges(text),
+  ];
+  const boundaries: Boundary[] = [];
+  for (const proposal of proposals) {
+    if (!boundaries.some(({ start, end }) => start <= proposal.end && proposal.start <= end)) boundaries.push(proposal);
+  }
+  return boundaries.sort((first, second) => first.start - second.start);
+}

@@ -1,0 +1,123 @@
+import type { CardLocale } from '../locale';
+import { getDistance, getMisalignment, getSizeRatio, type Extent } from '../text/geometry';
+import { countMatches, hasCjk } from '../text/scripts';
+import { getPrintedCharacters } from '../text/segments';
+import { findTerms, hasTerm } from '../vocabulary/terms';
+import { COLUMN_SEPARATOR } from './boundaries';
+import type { Candidate } from './candidates';
+
+/** The fields that have no pattern, in the order in which the search assigns them. */
+export const TEXT_FIELD_KEYS = [
+  'address',
+  'fullName',
+  'nameReading',
+  'company',
+  'companyReading',
+  'title',
+  'department',
+] as const;
+
+export type TextFieldKey = (typeof TEXT_FIELD_KEYS)[number];
+export type Selection = Partial<Record<TextFieldKey, Candidate>>;
+
+/** What the features know about the whole side. */
+export interface SideContext extends CardLocale {
+  /** The local parts of personal e-mail addresses. */
+  mailboxes: string[];
+  /** Domains without their public suffix, free-mail domains excluded. */
+  domainNames: string[];
+  medianTextSize: number;
+  maxTextSize: number;
+}
+
+/** Named features. Each adds `weight` times its value, where `true` is 1, to a score in log-odds. */
+export type Features<Context> = Record<
+  string,
+  [weight: number, measure: (candidate: Candidate, context: Context) => number | boolean]
+>;
+
+export interface FieldModel {
+  /** The score of a candidate with no feature. Leaving the field empty scores 0. */
+  bias: number;
+  features: Features<SideContext>;
+  /** Features that depend on the fields earlier in `TEXT_FIELD_KEYS`. */
+  relations: Features<Selection>;
+}
+
+export function sumFeatures<Context>(features: Features<Context>, candidate: Candidate, context: Context): number {
+  return Object.values(features).reduce(
+    (sum, [weight, measure]) => sum + weight * Number(measure(candidate, context)),
+    0,
+  );
+}
+
+export function clampValue(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
+}
+
+/** Returns 0 for body text, up to 1 for text of twice that size, and down to -0.5 for fine print. */
+export function measureProminence({ extent }: Candidate, { medianTextSize }: SideContext): number {
+  return clampValue(Math.log2(extent.textSize / medianTextSize), -0.5, 1);
+}
+
+/** Returns 1 for neighbouring text, falling to 0 at a distance of three lines. */
+export function measureProximity(candidate: Candidate, other: Candidate | undefined): number {
+  return other ? clampValue((3 - getDistance(candidate.extent, other.extent)) / 2, 0, 1) : 0;
+}
+
+export function countSeparators({ text }: Candidate): number {
+  return countMatches(text, COLUMN_SEPARATOR);
+}
+
+export function countLineBreaks({ phrases }: Candidate): number {
+  return phrases.length - 1;
+}
+
+/** Returns the sum of `measure` over each pair of consecutive lines. */
+function sumLinePairs({ phrases }: Candidate, measure: (upper: Extent, lower: Extent) => number): number {
+  return phrases.reduce((sum, { extent }, index) => {
+    const previous = phrases[index - 1];
+    return previous ? sum + measure(previous.extent, extent) : sum;
+  }, 0);
+}
+
+export function measureSizeChange(candidate: Candidate): number {
+  return sumLinePairs(candidate, (upper, lower) => clampValue((0.8 - getSizeRatio(upper, lower)) * 4, 0, 1));
+}
+
+/** Returns how much the text reads like a sentence, from 0 to 1. */
+export function measureProse(candidate: Candidate): number {
+  const { text } = candidate;
+  const isSentenceCase = /^\p{Lu}\S*(?: \p{Ll}\S*){2,}$/u.test(text);
+  const hasFinalPunctuation = /[!?。…]|\p{Ll}{5}\.$|^["“「]/u.test(text);
+  const cueCount = findTerms(candidate, 'sloganWords').length + Number(isSentenceCase) + Number(hasFinalPunctuation);
+  return Math.min(1, cueCount / 2);
+}
+
+export function isNotice(candidate: Candidate): boolean {
+  return hasTerm(candidate, 'noticeWords', 'socialNetworks') || candidate.text.includes('@');
+}
+
+/** Features of every field. */
+export const COMMON_FEATURES: Features<SideContext> = {
+  cutsCohesiveText: [
+    -5,
+    ({ phrases }) => phrases.reduce((sum, { opening, closing }) => sum + opening.cohesion + closing.cohesion, 0),
+  ],
+  misalignedLines: [
+    -1.5,
+    (candidate) => sumLinePairs(candidate, (upper, lower) => clampValue(getMisalignment(upper, lower) - 1, 0, 1)),
+  ],
+  linesInTwoScripts: [
+    -4,
+    ({ phrases, isCjk }) => isCjk && phrases.some(({ text }) => !hasCjk(text) && /\p{L}{2}/u.test(text)),
+  ],
+  singleCharacter: [-6, ({ text }) => countMatches(text, /[\p{L}\p{N}]/gu) < 2],
+  illegible: [
+    -6,
+    ({ segment }) => {
+      const characters = getPrintedCharacters(segment);
+      return characters.filter(({ confidence }) => confidence < 0.5).length / characters.length;
+    },
+  ],
+};

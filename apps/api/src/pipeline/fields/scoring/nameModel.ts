@@ -1,0 +1,138 @@
+import { toRomaji } from 'wanakana';
+import { matchDomainName, matchMailbox } from '../crossChecks';
+import { getSizeRatio } from '../text/geometry';
+import { endsWithTerm, findTerms, getCoverage, hasTerm, startsWithTerm, tagText } from '../vocabulary/terms';
+import type { Candidate } from './candidates';
+import {
+  countLineBreaks,
+  countSeparators,
+  isNotice,
+  measureProminence,
+  measureProse,
+  measureProximity,
+  measureSizeChange,
+  type Features,
+  type FieldModel,
+  type SideContext,
+} from './features';
+
+const CAPITALIZED_WORD = /^(?:d['’])?\p{Lu}[\p{L}'’.-]*$|^["“(]\p{L}+["”)]$/u;
+const KANJI_NAME =
+  /^\p{Script=Han}[\p{Script=Han}ヶケノ]{0,3}(?:\p{Script=Han}{1,2}|[\p{Script=Hiragana}\p{Script=Katakana}ー]{2,4}\p{Script=Han}?)$/u;
+const KANA_NAME =
+  /^[\p{Script=Hiragana}\p{Script=Katakana}ー]{2,8}[\s・]+[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}ー・]{1,10}$/u;
+export const KANA_ONLY = /^[\p{Script=Hiragana}\p{Script=Katakana}ー・\s]+$/u;
+
+function isWordOf(word: string, category: 'honorifics' | 'postNominals' | 'particles'): boolean {
+  return [word, word.replaceAll('.', '')].some((spelling) => getCoverage(tagText(spelling), category) === 1);
+}
+
+/** Returns the words of a Latin name without its honorifics and post-nominals. */
+export function getNameWords(text: string): string[] {
+  const words = text
+    .replace(/(?<=\S\s+\S+)(?:,\s*(?:\p{Lu}\p{Ll}{0,2}\.?){2,5}®?|,?\s[JS]r\.?)+$/u, '')
+    .split(/[\s,]+/);
+  while (words.length > 1 && isWordOf(words[0] ?? '', 'honorifics')) words.shift();
+  while (words.length > 2 && isWordOf(words.at(-1) ?? '', 'postNominals')) words.pop();
+  return words;
+}
+
+function hasLatinNameShape({ text, isCjk }: Candidate): boolean {
+  if (isCjk || /\d/.test(text)) return false;
+  const words = getNameWords(text).filter(
+    (word, index, all) => index === 0 || index === all.length - 1 || !isWordOf(word, 'particles'),
+  );
+  const isCapitalized = words.every((word) => CAPITALIZED_WORD.test(word)) || /^\p{Ll}+ \p{Ll}+$/u.test(text);
+  return words.length >= 2 && words.length <= 4 && isCapitalized && /\p{L}{2}/u.test(text);
+}
+
+function hasCjkNameShape({ text }: Candidate): boolean {
+  return KANJI_NAME.test(text.replace(/\s/g, '')) || KANA_NAME.test(text);
+}
+
+function hasCjkFamilyName(candidate: Candidate, { language }: SideContext): boolean {
+  const isChineseName =
+    candidate.tokens.length <= (language === 'zh' ? 4 : 3) && startsWithTerm(candidate, 'chineseFamilyNames');
+  return hasCjkNameShape(candidate) && (isChineseName || startsWithTerm(candidate, 'japaneseFamilyNames'));
+}
+
+/** Returns the Latin spelling of a name as far as it is known: of a name in kanji, only the family name. */
+export function romanizeName(text: string): string {
+  const familyName = findTerms(tagText(text), 'japaneseFamilyNames').findLast(({ start }) => start === 0);
+  return familyName?.reading ?? (KANA_ONLY.test(text) ? toRomaji(text) : getNameWords(text).join(' '));
+}
+
+function measureMailboxMatch({ text, tokens }: Candidate, { mailboxes }: SideContext): number {
+  if (tokens.length > 12) return 0;
+  return Math.max(0, ...mailboxes.map((mailbox) => matchMailbox(romanizeName(text), mailbox)));
+}
+
+/** Evidence that text is something other than a person's name, in any script. */
+const OTHER_FIELD_FEATURES: Features<SideContext> = {
+  digits: [-4, ({ text }) => /\d/.test(text)],
+  ampersand: [-3, ({ text }) => /[&+]/.test(text)],
+  legalForm: [-6, (candidate) => hasTerm(candidate, 'legalForms')],
+  businessWord: [-3.5, (candidate) => hasTerm(candidate, 'businessWords', 'businessFunctions', 'departmentUnits')],
+  titleWord: [-5, (candidate) => hasTerm(candidate, 'titles')],
+  placeName: [-3, (candidate) => getCoverage(candidate, 'regions', 'streetWords', 'buildingWords') > 0.6],
+  prose: [-3.5, measureProse],
+  notice: [-3, isNotice],
+};
+
+export const NAME_MODEL: FieldModel = {
+  bias: -3.5,
+  features: {
+    ...OTHER_FIELD_FEATURES,
+    nameShape: [3.5, (candidate) => hasLatinNameShape(candidate) || hasCjkNameShape(candidate)],
+    givenName: [2.5, (candidate) => (candidate.isCjk ? endsWithTerm : hasTerm)(candidate, 'givenNames')],
+    familyName: [1.5, (candidate) => hasTerm(candidate, 'familyNames')],
+    cjkFamilyName: [3, hasCjkFamilyName],
+    honorificOrPostNominal: [
+      2,
+      (candidate) =>
+        hasLatinNameShape(candidate) && getNameWords(candidate.text).length < candidate.text.split(/[\s,]+/).length,
+    ],
+    spelledByMailbox: [5, measureMailboxMatch],
+    spelledByDomain: [
+      -2,
+      ({ text }, { domainNames }) => Math.max(0, ...domainNames.map((name) => matchDomainName(text, name))),
+    ],
+    prominence: [2.5, measureProminence],
+    largestText: [1, ({ extent }, { maxTextSize }) => extent.textSize > 0.9 * maxTextSize],
+    latinOnCjkCard: [-2, ({ isCjk }, { language }) => !isCjk && language !== 'en'],
+    cjkOnLatinCard: [-2, ({ isCjk }, { language }) => isCjk && language === 'en'],
+    twoScripts: [-3, ({ isCjk, text }) => isCjk && /[A-Za-z]{2}/.test(text)],
+    departmentSuffix: [-3, (candidate) => endsWithTerm(candidate, 'departmentSuffixes')],
+    separators: [-3, (candidate) => (hasCjkNameShape(candidate) ? -0.3 : countSeparators(candidate))],
+    lineBreaks: [-2.5, countLineBreaks],
+    sizeChange: [-4, measureSizeChange],
+    tooLong: [-1, ({ tokens, isCjk }) => Math.max(0, tokens.length - (isCjk ? 10 : 6))],
+  },
+  relations: {},
+};
+
+/** Furigana or a romanisation beside a name in kanji. */
+export const NAME_READING_MODEL: FieldModel = {
+  bias: -6,
+  features: {
+    ...OTHER_FIELD_FEATURES,
+    kana: [5, ({ text }) => KANA_ONLY.test(text)],
+    hiragana: [2, ({ text }) => /^[\p{Script=Hiragana}\s]+$/u.test(text)],
+    latinNameShape: [5, hasLatinNameShape],
+    knownName: [2, (candidate) => !candidate.isCjk && hasTerm(candidate, 'givenNames', 'familyNames')],
+    spelledByMailbox: [
+      4,
+      (candidate, context) => !/\p{Script=Han}/u.test(candidate.text) && measureMailboxMatch(candidate, context),
+    ],
+    lineBreaks: [-5, countLineBreaks],
+    spansColumnGap: [0.5, ({ text }) => KANA_ONLY.test(text) && text.includes('\t')],
+  },
+  relations: {
+    noCjkName: [-20, (_candidate, { fullName }) => !fullName?.isCjk],
+    nearName: [4, (candidate, { fullName }) => measureProximity(candidate, fullName)],
+    asLargeAsName: [
+      -1.5,
+      ({ extent }, { fullName }) => fullName !== undefined && getSizeRatio(extent, fullName.extent) > 0.9,
+    ],
+  },
+};

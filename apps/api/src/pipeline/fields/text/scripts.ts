@@ -1,0 +1,30 @@
+/** The body of a character class that matches kanji, hanzi and kana. */
+export const CJK_CLASS = '\\p{Script=Han}\\p{Script=Hiragana}\\p{Script=Katakana}ー';
+
+const CJK_CHARACTER = new RegExp(`[${CJK_CLASS}]`, 'u');
+const UNDECOMPOSED_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i' };
+
+export function hasCjk(text: string): boolean {
+  return CJK_CHARACTER.test(text);
+}
+
+/** `pattern` must have the global flag. */
+export function countMatches(text: string, pattern: RegExp): number {
+  return text.match(pattern)?.length ?? 0;
+}
+
+/** Returns `text` in lower case without Latin diacritics. Kana keep their voicing marks. */
+export function foldText(text: string): string {
+  return text
+    .toLowerCase()
+    .replace(/[À-ɏḀ-ỿ]/g, (letter) => UNDECOMPOSED_LETTERS[letter] ?? letter.normalize('NFD').charAt(0));
+}
+
+/** Returns the folded runs of Latin letters in `text`. */
+export function getLatinWords(text: string): string[] {
+  return (
+    foldText(text)
+      .replace(/['’]/g, '')
+      .match(/[a-z]+/g) ?? []
+  );
+}

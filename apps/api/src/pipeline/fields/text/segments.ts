@@ -1,0 +1,108 @@
+import type { Box, CardSide, OcrCharacter, OcrLine, TextSpan } from '../../types';
+
+export interface SourceCharacter extends OcrCharacter {
+  line: OcrLine;
+  lineIndex: number;
+  characterIndex: number;
+}
+
+/** Text that remembers the OCR characters that it came from. A tab stands for a gap wider than a space. */
+export interface Segment {
+  text: string;
+  /** One entry per UTF-16 code unit of `text`, so that string offsets index both. */
+  characters: SourceCharacter[];
+}
+
+const LEADING_PUNCTUATION = /^[^\p{L}\p{N}(+#@〒"“「]*/u;
+const TRAILING_PUNCTUATION = /(?<=^|[\p{L}\p{N}).!?+"”」。])[^\p{L}\p{N}).!?+"”」。]*$/u;
+
+export function createSegment(characters: SourceCharacter[]): Segment {
+  return {
+    text: characters.map((character) => character.text).join(''),
+    characters: characters.flatMap((character) => Array<SourceCharacter>(character.text.length).fill(character)),
+  };
+}
+
+export function sliceSegment(segment: Segment, start: number, end?: number): Segment {
+  return { text: segment.text.slice(start, end), characters: segment.characters.slice(start, end) };
+}
+
+/** Removes white space, bullets and separators from both ends. */
+export function trimSegment(segment: Segment): Segment {
+  const start = LEADING_PUNCTUATION.exec(segment.text)?.[0].length ?? 0;
+  return sliceSegment(segment, start, segment.text.search(TRAILING_PUNCTUATION));
+}
+
+export function joinSegments(segments: Segment[], separator: ' ' | '\t' | '\n' | ''): Segment {
+  return {
+    text: segments.map((segment) => segment.text).join(separator),
+    characters: segments.flatMap(({ characters }, index) => {
+      const [first] = characters;
+      return index > 0 && separator && first ? [createSeparator(first, separator), ...characters] : characters;
+    }),
+  };
+}
+
+/** Returns white space that was not recognised as a character, positioned at `neighbor`. */
+export function createSeparator(neighbor: SourceCharacter, text: string): SourceCharacter {
+  return { ...neighbor, text, confidence: 1, alternatives: [] };
+}
+
+/** Splits at each match of the global `separator` and drops the pieces that have no letter or digit. */
+export function splitSegment(segment: Segment, separator: RegExp): Segment[] {
+  const pieces: Segment[] = [];
+  let start = 0;
+  for (const match of segment.text.matchAll(separator)) {
+    pieces.push(sliceSegment(segment, start, match.index));
+    start = match.index + match[0].length;
+  }
+  return [...pieces, sliceSegment(segment, start)].map(trimSegment).filter(hasContent);
+}
+
+export function hasContent(segment: Segment): boolean {
+  return /[\p{L}\p{N}]/u.test(segment.text);
+}
+
+export function getPrintedCharacters(segment: Segment): SourceCharacter[] {
+  return [...new Set(segment.characters)].filter((character) => character.text.trim() !== '');
+}
+
+/** Returns the pieces of `segment` that remain when the characters of `removedSegments` are taken out. */
+export function subtractSegments(segment: Segment, removedSegments: Segment[]): Segment[] {
+  const removedCharacters = new Set(removedSegments.flatMap(({ characters }) => characters));
+  const maskedText = segment.characters
+    .map((character, offset) => (removedCharacters.has(character) ? '\n' : segment.text.charAt(offset)))
+    .join('');
+  return splitSegment({ ...segment, text: maskedText }, /\n+/g);
+}
+
+/** Returns the first and last printed character of each OCR line that `segment` draws on, in reading order. */
+function getLineRanges(segment: Segment): [SourceCharacter, SourceCharacter][] {
+  const ranges = new Map<number, [SourceCharacter, SourceCharacter]>();
+  for (const character of getPrintedCharacters(segment)) {
+    ranges.set(character.lineIndex, [ranges.get(character.lineIndex)?.[0] ?? character, character]);
+  }
+  return [...ranges.values()];
+}
+
+export function getSpans(segment: Segment, side: CardSide): TextSpan[] {
+  return getLineRanges(segment).map(([first, last]) => ({
+    side,
+    lineIndex: first.lineIndex,
+    startIndex: first.characterIndex,
+    endIndex: last.characterIndex + 1,
+  }));
+}
+
+/** Returns one box per OCR line that `segment` draws on. */
+export function getBoxes(segment: Segment): Box[] {
+  return getLineRanges(segment).map(([first, last]) => {
+    const { box, isVertical, characters } = first.line;
+    const [lineStart, length, thickness] = isVertical
+      ? [box.top, box.height, box.width]
+      : [box.left, box.width, box.height];
+    const start = first.characterIndex === 0 ? lineStart : first.center - thickness / 2;
+    const end = last.characterIndex === characters.length - 1 ? lineStart + length : last.center + thickness / 2;
+    return isVertical ? { ...box, top: start, height: end - start } : { ...box, left: start, width: end - start };
+  });
+}
