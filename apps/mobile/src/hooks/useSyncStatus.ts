@@ -1,0 +1,34 @@
+import { onlineManager } from '@tanstack/react-query';
+import { useSyncExternalStore } from 'react';
+import { useAppSelector, useDataLayer } from '../store/DataProvider';
+import { selectUnsentCount } from '../store/selectors';
+
+interface SyncStatus {
+  isOnline: boolean;
+  /** The first sync of this account on this device is in progress. */
+  isInitialLoading: boolean;
+  errorMessage: string | null;
+  syncNow: () => Promise<void>;
+}
+
+/** Tells whether the network is up and the API answered the last sync. */
+export function useIsOnline(): boolean {
+  const isConnected = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  return useAppSelector(({ status }) => isConnected && !status.syncError?.isNetworkError);
+}
+
+export function useSyncStatus(): SyncStatus {
+  const errorMessage = useAppSelector(({ status }) => status.syncError?.message ?? null);
+  const hasSynced = useAppSelector(({ sync }) => sync.hasSynced);
+  return {
+    isOnline: useIsOnline(),
+    isInitialLoading: !hasSynced && !errorMessage,
+    errorMessage,
+    syncNow: useDataLayer().syncNow,
+  };
+}
+
+/** Returns the number of changes and scans that a sign-out would lose. */
+export function useUnsentCount(): number {
+  return useAppSelector(selectUnsentCount);
+}

@@ -1,0 +1,8 @@
+export function subscribeToConnectivity(listener: (isConnected: boolean) => void): () => void {
+  const subscription = new AbortController();
+  const notifyListener = (): void => listener(navigator.onLine);
+  window.addEventListener('online', notifyListener, { signal: subscription.signal });
+  window.addEventListener('offline', notifyListener, { signal: subscription.signal });
+  notifyListener();
+  return () => subscription.abort();
+}

@@ -1,0 +1,95 @@
+import { cardSideSchema } from '@deckle/shared';
+import { createId } from '../lib/ids';
+import { createImageStore } from '../lib/imageStore';
+import type { CardPhotos } from '../lib/photos';
+import { scanDiscarded, scanQueued, scanRetried } from './actions';
+import type { AppStore } from './createStore';
+import { getCardBookId } from './localCards';
+import { queueChanges } from './outbox';
+import { getNextSequence } from './queueReducers';
+import type { QueuedScan, RootState, ScanPhoto } from './types';
+
+export const scanImageStore = createImageStore('scans', { isEvictable: false });
+
+export interface ScanOptions {
+  bookId?: string;
+  memoText?: string;
+  /** A failed card that gets the photos, instead of a new card. */
+  retakeCardId?: string;
+}
+
+async function storePhotos(photos: CardPhotos): Promise<ScanPhoto[]> {
+  const storedPhotos: ScanPhoto[] = [];
+  for (const side of cardSideSchema.options) {
+    const photo = photos[side];
+    if (!photo) continue;
+    const imageKey = createId();
+    await scanImageStore.copy(imageKey, photo.uri);
+    storedPhotos.push({ side, imageKey, outline: photo.outline });
+  }
+  return storedPhotos;
+}
+
+/** Copies `photos` to durable storage, queues their upload and returns the card's ID. */
+export async function queueScan(
+  store: AppStore,
+  photos: CardPhotos,
+  { bookId, memoText, retakeCardId }: ScanOptions,
+): Promise<string> {
+  const cardId = retakeCardId ?? createId();
+  const storedPhotos = await storePhotos(photos);
+  store.dispatch(
+    scanQueued({
+      id: cardId,
+      sequence: getNextSequence(store.getState().scans),
+      createdAt: new Date().toISOString(),
+      bookId: getCardBookId(bookId),
+      photos: storedPhotos,
+      isCardCreated: retakeCardId !== undefined,
+      uploadState: 'queued',
+    }),
+  );
+  if (memoText) await queueChanges(store, [{ type: 'createMemo', cardId, memoId: createId(), text: memoText }]);
+  await store.flush();
+  return cardId;
+}
+
+/** Queues a refused scan again. If its card is gone from the server, the photos become a new card. */
+export function retryScan(store: AppStore, scan: QueuedScan): void {
+  if (!scan.isCardCreated || store.getState().cards[scan.id]) return void store.dispatch(scanRetried(scan.id));
+  const photos = scan.photos.map((photo) => ({ ...photo, isUploaded: false }));
+  store.dispatch(
+    scanQueued({
+      ...scan,
+      id: createId(),
+      photos,
+      isCardCreated: false,
+      uploadState: 'queued',
+      errorMessage: undefined,
+    }),
+  );
+  store.dispatch(scanDiscarded(scan.id));
+}
+
+/** Drops a refused scan, along with the empty card that was created for it. */
+export async function discardScan(store: AppStore, { id: cardId }: QueuedScan): Promise<void> {
+  const card = store.getState().cards[cardId];
+  if (card?.status === 'processing' && Object.keys(card.fields).length === 0)
+    await queueChanges(store, [{ type: 'deleteCard', cardId }]);
+  store.dispatch(scanDiscarded(cardId));
+}
+
+function listImageKeys(state: RootState): string[] {
+  return [state, ...Object.values(state.suspendedQueues)]
+    .flatMap(({ scans }) => Object.values(scans))
+    .flatMap(({ photos }) => photos.map(({ imageKey }) => imageKey));
+}
+
+/** Deletes the photos that left the queue since `previousState`, once the queue on disk no longer refers to them. */
+export async function deleteReleasedPhotos(store: AppStore, previousState: RootState): Promise<void> {
+  const queuedKeys = new Set(listImageKeys(store.getState()));
+  const releasedKeys = listImageKeys(previousState).filter((imageKey) => !queuedKeys.has(imageKey));
+  if (releasedKeys.length === 0) return;
+  await store.flush();
+  await scanImageStore.delete(releasedKeys);
+}
