@@ -33,7 +33,7 @@ interface ValueSyntax {
 const PHONE_SYNTAX: ValueSyntax = {
   // The look-ahead requires a second whole number: "030/23125010" is one.
   separator: /:::|[\n;,、/](?=(?:[ +().-]{0,3}\d){10})/,
-  embeddedValue: /^([^\p{L}#,;]{7,30}?) ?\(?(?:[,;#x]|ext|内|代|直)/iu,
+  embeddedValue: /^(?:tel:)?([^\p{L}#,;]{7,30}?) ?\(?(?:[,;#x]|ext|内|代|直)/iu,
 };
 
 const VALUE_SYNTAXES: Partial<Record<FieldKey, ValueSyntax>> = {

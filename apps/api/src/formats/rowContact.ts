@@ -28,12 +28,13 @@ function applyLabel(cell: Cell, cells: Cell[]): Cell {
 }
 
 function readName(cells: Cell[]): string {
-  const fullName = findText(cells, 'fullName');
+  const fullNameCell = cells.find(({ role }) => role === 'fullName');
+  const fullName = fullNameCell?.text;
   const familyName = findText(cells, 'familyName');
   const givenName = findText(cells, 'givenName');
   // Beside a column for one part, "Name" may hold the other part.
   const isPartial =
-    !familyName !== !givenName && !/\s/.test(fullName ?? '') && !fullName?.includes(familyName ?? givenName ?? '');
+    !fullNameCell?.group && !familyName !== !givenName && !fullName?.includes(familyName ?? givenName ?? '');
   if (fullName && !isPartial) return fullName;
   return joinPersonName({
     familyName: familyName ?? fullName,

@@ -4,7 +4,7 @@ import { readVCardContact } from './vCardContact';
 import { parseVCardProperties } from './vCardProperties';
 
 /** Matches BEGIN:VCARD on its own line, or where concatenated files left it after END:VCARD or a byte order mark. */
-const VCARD_START = /(?<=^\uFEFF?|END:VCARD\uFEFF?)BEGIN:VCARD[ \t]*$/im;
+const VCARD_START = /(?<=^(?:END:VCARD)?\uFEFF?)BEGIN:VCARD[ \t]*$/im;
 const VCARD_END = /^END:VCARD/im;
 const MAX_PROPERTY_COUNT = 2000;
 const PROPERTY_START = /[\r\n][\w.-]+[;:]/;
