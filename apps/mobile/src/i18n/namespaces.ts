@@ -7,8 +7,9 @@ import { exchange } from './messages/exchange';
 import { profile } from './messages/profile';
 import { scan } from './messages/scan';
 import { settings } from './messages/settings';
+import { sharing } from './messages/sharing';
 
-export const namespaces = { auth, books, cardDetail, cards, common, exchange, profile, scan, settings };
+export const namespaces = { auth, books, cardDetail, cards, common, exchange, sharing, profile, scan, settings };
 
 declare module 'i18next' {
   interface CustomTypeOptions {
