@@ -11,3 +11,4 @@ export const MAX_PASSWORD_LENGTH = 256;
 /** Maximum number of cards that one bulk request may name. */
 export const MAX_BATCH_SIZE = 200;
 export const TRASH_RETENTION_DAYS = 30;
+export const STAFF_IDLE_TIMEOUT_MINUTES = 15;

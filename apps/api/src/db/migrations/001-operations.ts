@@ -1,0 +1,46 @@
+import { createTable, UUID } from './ddl';
+
+export const OPERATIONS_STATEMENTS = [
+  createTable(
+    'jobs',
+    `id ${UUID} PRIMARY KEY,
+     queue VARCHAR(20) NOT NULL,
+     type VARCHAR(36) NOT NULL,
+     payload_encrypted MEDIUMBLOB NOT NULL,
+     run_at DATETIME(3) NOT NULL,
+     lease_token ${UUID},
+     attempt_count INT NOT NULL DEFAULT 0,
+     crash_count INT NOT NULL DEFAULT 0,
+     created_at DATETIME(3) NOT NULL,
+     INDEX jobs_due (queue, run_at)`,
+  ),
+  createTable(
+    'media_objects',
+    `id ${UUID} PRIMARY KEY,
+     kind ENUM('card_image', 'crop', 'export', 'profile_image') NOT NULL,
+     resource_id ${UUID} NOT NULL,
+     user_id ${UUID},
+     descriptor_encrypted BLOB NOT NULL,
+     created_at DATETIME(3) NOT NULL,
+     expires_at DATETIME(3),
+     INDEX (resource_id),
+     INDEX (user_id),
+     INDEX (expires_at)`,
+  ),
+  createTable(
+    'rate_limits',
+    `\`key\` VARBINARY(255) PRIMARY KEY,
+     points INT NOT NULL DEFAULT 0,
+     expire BIGINT UNSIGNED`,
+  ),
+  createTable(
+    'audit_events',
+    `id BIGINT AUTO_INCREMENT PRIMARY KEY,
+     occurred_at DATETIME(3) NOT NULL,
+     action VARCHAR(60) NOT NULL,
+     actor_id ${UUID},
+     subject_id ${UUID},
+     book_id ${UUID},
+     INDEX (occurred_at)`,
+  ),
+];
