@@ -1,0 +1,15 @@
+import { exchangeJobHandlers } from './exchangeJobs';
+import type { JobHandler } from './jobHandler';
+import { mailJobHandlers } from './mailJobs';
+import { maintenanceJobHandlers } from './maintenanceJobs';
+import { profileJobHandlers } from './profileJobs';
+import { reviewJobHandlers } from './reviewJobs';
+
+/** Every handler but `createRecognitionJobHandler`, which needs an OCR engine. */
+export const JOB_HANDLERS: JobHandler[] = [
+  ...mailJobHandlers,
+  ...maintenanceJobHandlers,
+  ...reviewJobHandlers,
+  ...exchangeJobHandlers,
+  ...profileJobHandlers,
+];

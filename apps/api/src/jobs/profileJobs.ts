@@ -1,0 +1,3 @@
+import type { JobHandler } from './jobHandler';
+
+export const profileJobHandlers: JobHandler[] = [];
