@@ -18,7 +18,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['{apps,packages}/*/src/**/*.{ts,tsx}', '{dev,bench}/**/*.ts'],
+    files: ['{apps,packages}/*/src/**/*.{ts,tsx}', '{dev,bench,training}/**/*.ts'],
     rules: { '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }] },
   },
   {

@@ -1,0 +1,3 @@
+import { checkDatabaseServer, exitOnSetupError } from './database';
+
+await checkDatabaseServer().catch(exitOnSetupError);
