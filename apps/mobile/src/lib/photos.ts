@@ -3,11 +3,11 @@ import { ImageManipulator, SaveFormat, type ImageRef } from 'expo-image-manipula
 import { getOutlineCrop, getPreviewCrop, rescaleOutline, type CropRectangle, type Size } from './cropGeometry';
 
 /** The longer side of a photo of one card. Recognition gains nothing from more pixels. */
-const MAX_CARD_PHOTO_SIDE = 2560;
+export const MAX_CARD_PHOTO_SIDE = 2560;
 /** The longer side of a photo of several cards. */
 const MAX_GROUP_PHOTO_SIDE = 4096;
 const SHRINK_RATIO = 0.7;
-const JPEG_QUALITY = 0.88;
+export const JPEG_QUALITY = 0.88;
 
 /** A local image. The size is 0 by 0 where it is unknown. */
 export interface Photo extends Size {

@@ -16,6 +16,7 @@ const serverErrorCounts = new WeakMap<OutboxEntry, number>();
 
 /** Adds `changes` to the outbox and resolves once they are on disk. */
 export async function queueChanges(store: AppStore, changes: Change[]): Promise<void> {
+  if (changes.length === 0) return;
   const state = store.getState();
   const firstSequence = getNextSequence(state.outbox);
   const entries = changes.map((change, index): OutboxEntry => {

@@ -13,7 +13,6 @@ export const scanImageStore = createImageStore('scans', { isEvictable: false });
 
 export interface ScanOptions {
   bookId?: string;
-  memoText?: string;
   /** A failed card that gets the photos, instead of a new card. */
   retakeCardId?: string;
 }
@@ -34,7 +33,7 @@ async function storePhotos(photos: CardPhotos): Promise<ScanPhoto[]> {
 export async function queueScan(
   store: AppStore,
   photos: CardPhotos,
-  { bookId, memoText, retakeCardId }: ScanOptions,
+  { bookId, retakeCardId }: ScanOptions,
 ): Promise<string> {
   const cardId = retakeCardId ?? createId();
   const storedPhotos = await storePhotos(photos);
@@ -49,7 +48,6 @@ export async function queueScan(
       uploadState: 'queued',
     }),
   );
-  if (memoText) await queueChanges(store, [{ type: 'createMemo', cardId, memoId: createId(), text: memoText }]);
   await store.flush();
   return cardId;
 }
