@@ -49,3 +49,15 @@ export function matchDomainName(company: string, domainName: string): number {
   const coverage = Math.min(1, spelledWords.join('').length / letters.length);
   return coverage < 0.3 ? 0 : coverage * (spelledWords[0] === words[0] ? 1 : 0.6);
 }
+
+function toComparisonForm(value: string): string {
+  return value
+    .normalize('NFKC')
+    .toLowerCase()
+    .replace(/^https?:\/\/(?:www\.)?|[^\p{L}\p{N}@]/gu, '');
+}
+
+/** Returns the similarity of two field values, from 0 to 1, ignoring case, spacing and punctuation. */
+export function compareValues(first: string, second: string): number {
+  return getSimilarity(toComparisonForm(first), toComparisonForm(second));
+}

@@ -1,10 +1,13 @@
 import type { FieldKey } from '@deckle/shared';
+import type { CardLocale } from './locale';
 import type { Segment } from './text/segments';
 
 /** A field of one side before its confidence is known. */
 export interface FieldDraft {
   value: string;
   segment: Segment;
+  /** `segment` with its label, if it has one. */
+  labeledSegment?: Segment;
   /** Uncalibrated probability that `segment` is this field, whether or not it was read correctly. */
   assignmentProbability: number;
 }
@@ -15,4 +18,14 @@ export type FieldDrafts = Partial<Record<FieldKey, FieldDraft>>;
 export interface Suspect {
   fieldKey: FieldKey;
   segment: Segment;
+}
+
+export interface SideDraft {
+  locale: CardLocale;
+  rows: Segment[];
+  drafts: FieldDrafts;
+  /** The text of `rows` that is in no draft. */
+  leftovers: Segment[];
+  /** Likeliest first within each field. */
+  suspects: Suspect[];
 }

@@ -1,4 +1,5 @@
 import { isSupportedCountry, parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/max';
+import { UNREADABLE_CHARACTER } from '../ocr/recognition/alphabet';
 import type { FieldAssignment } from '../types';
 import { CJK_CLASS, countMatches } from './text/scripts';
 
@@ -8,12 +9,16 @@ export interface CardLocale {
   country: CountryCode | undefined;
 }
 
-const OTHER_SCRIPT_LETTER = new RegExp(`(?![\\p{Script=Latin}\\p{Script=Common}${CJK_CLASS}])\\p{L}`, 'gu');
+const OTHER_SCRIPT_WORD = new RegExp(
+  `${UNREADABLE_CHARACTER}|(?:(?![\\p{Script=Latin}\\p{Script=Common}${CJK_CLASS}])\\p{L})+`,
+  'gu',
+);
 const JAPANESE_MARKER =
   /[\p{Script=Hiragana}\p{Script=Katakana}]{2}|[〒県]|会社|丁目|東京|携帯|営業|取締|\.jp\b|\+81/gu;
 const CHINESE_MARKER =
   /公司|地址|[电话传邮经总务业际东广华术师厦场销售网址傳號臺樓]|手[机機]|\.(?:cn|tw|hk)\b|\+8(?:6|86|52)/gu;
-const MIN_SCRIPT_LETTER_COUNT = 4;
+const MIN_CJK_CHARACTER_COUNT = 4;
+const MIN_OTHER_WORD_COUNT = 2;
 
 /** Address formats that identify a country. */
 const COUNTRY_PATTERNS: [CountryCode, RegExp][] = [
@@ -25,9 +30,9 @@ const COUNTRY_PATTERNS: [CountryCode, RegExp][] = [
 
 function detectLanguage(text: string): CardLocale['language'] {
   const cjkCount = text.match(new RegExp(`[${CJK_CLASS}](?: ?[${CJK_CLASS}])+`, 'gu'))?.join('').length ?? 0;
-  const otherCount = countMatches(text, OTHER_SCRIPT_LETTER);
-  if (Math.max(cjkCount, otherCount) < MIN_SCRIPT_LETTER_COUNT) return 'en';
-  if (otherCount > cjkCount) return 'other';
+  const otherWordCount = countMatches(text, OTHER_SCRIPT_WORD);
+  if (otherWordCount >= MIN_OTHER_WORD_COUNT && 2 * otherWordCount > cjkCount) return 'other';
+  if (cjkCount < MIN_CJK_CHARACTER_COUNT) return 'en';
   return countMatches(text, CHINESE_MARKER) > countMatches(text, JAPANESE_MARKER) ? 'zh' : 'ja';
 }
 

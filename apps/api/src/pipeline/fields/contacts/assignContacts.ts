@@ -1,19 +1,15 @@
 import { isValidFieldValue } from '@deckle/shared';
-import { getDomainWithoutSuffix } from 'tldts';
-import type { FieldDrafts, Suspect } from '../drafts';
+import type { FieldDrafts } from '../drafts';
 import type { CardLocale } from '../locale';
 import { subtractSegments, type Segment } from '../text/segments';
-import { getCoverage, tagText } from '../vocabulary/terms';
 import type { Contact } from './contact';
-import { findEmailAddresses, findUrls } from './internetAddresses';
+import { findEmailAddresses, findUrls, isHostedPage } from './internetAddresses';
 import { assignPhoneNumbers } from './phoneAssignment';
-import { findPhoneNumbers } from './phoneNumbers';
+import { findPhoneNumbers, PHONE_LABELS } from './phoneNumbers';
 
 export interface ContactAssignment {
   drafts: FieldDrafts;
-  suspects: Suspect[];
-  /** Every contact, whether or not it fills a field. */
-  contacts: Contact[];
+
   /** The text that is neither a contact nor its label. */
   remainingRows: Segment[];
 }
@@ -21,10 +17,6 @@ export interface ContactAssignment {
 function removeContacts(rows: Segment[], contacts: Contact[]): Segment[] {
   const segments = contacts.map(({ labeledSegment }) => labeledSegment);
   return rows.flatMap((row) => subtractSegments(row, segments));
-}
-
-function isSocialProfile({ value }: Contact): boolean {
-  return /\w\/\S/.test(value) && getCoverage(tagText(getDomainWithoutSuffix(value) ?? ''), 'socialNetworks') === 1;
 }
 
 /** Assigns the fields that have a pattern: e-mail address, website, phone, mobile and fax. */
@@ -35,21 +27,21 @@ export function assignContacts(rows: Segment[], locale: CardLocale): ContactAssi
   const rowsWithoutUrls = removeContacts(rowsWithoutEmails, urls);
   const numbers = rowsWithoutUrls.flatMap((row) => findPhoneNumbers(row, locale.language === 'ja'));
 
-  const drafts = assignPhoneNumbers(numbers, locale.country);
-  const suspects: Suspect[] = [];
-  const websites = urls.filter((url) => !isSocialProfile(url));
+  const remainingRows = removeContacts(rowsWithoutUrls, numbers);
+  const labeledNumbers = numbers.map((number) =>
+    number.labelTerms.length > 0
+      ? number
+      : { ...number, labelTerms: findLabelAbove(number.segment, remainingRows, PHONE_LABELS) },
+  );
+
+  const drafts = assignPhoneNumbers(labeledNumbers, locale.country);
+  const websites = urls.filter(({ value }) => !isHostedPage(value));
   for (const [fieldKey, contacts] of [
     ['email', emails],
     ['website', websites],
   ] as const) {
-    const contact = contacts.find(({ value }) => isValidFieldValue(fieldKey, value));
-    if (contact) drafts[fieldKey] = { value: contact.value, segment: contact.segment, assignmentProbability: 0.999 };
-    else suspects.push(...contacts.map(({ segment }) => ({ fieldKey, segment })));
+    const contact = contacts.find(({ value }) => isValidFieldValue(fieldKey, value)) ?? contacts[0];
+    if (contact) drafts[fieldKey] = { ...contact, assignmentProbability: 0.999 };
   }
-  return {
-    drafts,
-    suspects,
-    contacts: [...emails, ...urls, ...numbers],
-    remainingRows: removeContacts(rowsWithoutUrls, numbers),
-  };
+  return { drafts, remainingRows };
 }

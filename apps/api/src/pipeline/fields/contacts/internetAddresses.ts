@@ -1,5 +1,6 @@
 import { parse as parseHostname } from 'tldts';
 import { sliceSegment, type Segment } from '../text/segments';
+import { getCoverage, tagText } from '../vocabulary/terms';
 import type { Contact } from './contact';
 import { findLabelBefore } from './labels';
 
@@ -45,6 +46,15 @@ function isBareDomain(text: string): boolean {
   const hasKnownSuffix = isIcann === true || publicSuffix === 'example';
   const hasDomainCase = /\.[a-z]+(?:\/|$)|\.(?:COM|NET|ORG|CO\.)/.test(text);
   return hasKnownSuffix && hasDomainCase && /\p{L}/u.test(domainWithoutSuffix ?? '') && text.indexOf('.') > 2;
+}
+
+/** Returns whether `url` is a page on a social network or link service, and so not the card's website. */
+export function isHostedPage(url: string): boolean {
+  const { domain, domainWithoutSuffix } = parseHostname(url);
+  const isService =
+    getCoverage(tagText(domainWithoutSuffix ?? ''), 'socialNetworks') === 1 ||
+    getCoverage(tagText(domain ?? ''), 'linkServices') === 1;
+  return isService && /\w\/\S/.test(url);
 }
 
 /** Finds the text of a row that has an at sign between two words. The values may be invalid addresses. */

@@ -1,5 +1,7 @@
+import { getExtent, isNextLine } from '../text/geometry';
 import { hasCjk } from '../text/scripts';
-import { findTerms, tagText, type Term, type TermCategory } from '../vocabulary/terms';
+import { splitSegment, type Segment } from '../text/segments';
+import { findTerms, getCoverage, tagText, type Term, type TermCategory } from '../vocabulary/terms';
 
 export interface Label {
   /** More than one for a combined label such as "Tel/Fax". */
@@ -29,6 +31,17 @@ export function findLabelBefore(text: string, categories: TermCategory[]): Label
     start = term.start;
   }
   return terms.length > 0 ? { terms, start, end: text.length } : undefined;
+}
+
+/** Returns the label terms on the line above `value`, if that line holds nothing else. */
+export function findLabelAbove(value: Segment, rows: Segment[], categories: TermCategory[]): Term[] {
+  const extent = getExtent(value);
+  const label = rows
+    .flatMap((row) => splitSegment(row, /\t/g))
+    .filter((cell) => cell.text.length > 2 && isNextLine(getExtent(cell), extent))
+    .map((cell) => tagText(cell.text))
+    .find((tagged) => getCoverage(tagged, ...categories) === 1);
+  return label ? findTerms(label, ...categories) : [];
 }
 
 /** Returns the label at the start of `text`, which is what follows a value, if it is bracketed or ends its column. */

@@ -14,7 +14,7 @@ interface Option {
 /** Mobile prefixes, for numbers outside the ranges that libphonenumber knows to be allocated. */
 const MOBILE_PREFIX = /^\+(?:81[789]0\d{8}|447\d{9}|55(?:\d\d)?(?:9\d{8}|[6-9]\d{7})|861\d{10})$/;
 
-function getLineType(value: string, country: CountryCode | undefined): 'mobile' | 'fixed' | 'unknown' {
+export function getLineType(value: string, country: CountryCode | undefined): 'mobile' | 'fixed' | 'unknown' {
   const parsed = parsePhoneNumberFromString(value, country);
   const type = parsed?.getType();
   if (type === 'MOBILE' || MOBILE_PREFIX.test(parsed?.number ?? '')) return 'mobile';
@@ -47,7 +47,7 @@ export function assignPhoneNumbers(numbers: PhoneNumber[], country: CountryCode 
   )) {
     const isTaken = fieldKey !== 'fax' && [drafts.phone, drafts.mobile].some((draft) => draft?.value === number.value);
     if (probability === 0 || isTaken) continue;
-    drafts[fieldKey] ??= { value: number.value, segment: number.segment, assignmentProbability: probability };
+    drafts[fieldKey] ??= { ...number, assignmentProbability: probability };
   }
   return drafts;
 }

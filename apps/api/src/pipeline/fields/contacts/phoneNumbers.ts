@@ -1,6 +1,6 @@
 import { countMatches } from '../text/scripts';
 import { sliceSegment, type Segment } from '../text/segments';
-import { endsWithTerm, tagText, type Term, type TermCategory } from '../vocabulary/terms';
+import { endsWithTerm, hasTerm, tagText, type Term, type TermCategory } from '../vocabulary/terms';
 import type { Contact } from './contact';
 import { findLabelAfter, findLabelBefore } from './labels';
 
@@ -18,6 +18,8 @@ export const PHONE_LABELS: TermCategory[] = ['phone', 'mobile', 'fax', 'lineQual
 const KANJI_DIGITS = '〇一二三四五六七八九';
 const DIGIT_LOOKALIKES: Record<string, string> = { O: '0', o: '0', '○': '0', l: '1', I: '1', S: '5', B: '8' };
 const DIGIT_RUN = /(?:\(? ?\+ ?|\()?\d(?:(?: ?[-.()] ?| |\) ?[-.(] ?|[-.]\()?\d|(?<=(?<![\d-] ?)0\d{1,4}) ?\/ ?\d)+/g;
+/** Separates numbers that share one label. */
+const LIST_SEPARATOR = /^ ?(?:[/,、]|e|ou|or) ?$/;
 const MIN_DIGIT_COUNT = 6;
 const MIN_UNLABELED_DIGIT_COUNT = 7;
 const MAX_DIGIT_COUNT = 15;
@@ -64,7 +66,8 @@ function isPlausibleWithoutLabel(number: string, textBefore: string, textAfter: 
   const isPostalCode = isJapanese
     ? digitCount < 9
     : digitCount === 9 && endsWithTerm(columnBefore, 'stateCodes', 'regions');
-  const isIdentifier = endsWithTerm(columnBefore, 'noticeWords') || /(?:[A-Z]{2}|[#第〒] ?)$/.test(textBefore);
+  const isIdentifier =
+    hasTerm(columnBefore, 'noticeWords', 'socialNetworks') || /(?:[A-Z]{2}|[#第〒] ?)$/.test(textBefore);
   const isInsideText = /\p{L}{2}\W*$/u.test(columnBefore.text) || /^ ?\p{L}{2}|^\/\d{4}-\d\d\b/u.test(textAfter);
   const hasPhoneShape = digitCount >= 10 || /\d{3}[-.]\d{4}$/.test(number);
   return !isPostalCode && !isIdentifier && (hasPhoneShape || !isInsideText);
@@ -77,13 +80,15 @@ export function findPhoneNumbers(row: Segment, isJapanese: boolean): PhoneNumber
     .flatMap(({ 0: run, index }) => splitDigitRun(text, { start: index + run.search(/\S/), end: index + run.length }))
     .filter(({ start, end }) => countDigits(text.slice(start, end)) >= MIN_DIGIT_COUNT);
   let consumedEnd = 0;
+  let sharedTerms: Term[] = [];
   return ranges.flatMap(({ start, end }, index) => {
     const value = text.slice(start, end).replace(/ ?\/ ?/, ' ');
     const textBefore = text.slice(consumedEnd, start);
     const textAfter = text.slice(end, ranges[index + 1]?.end);
     const labelBefore = findLabelBefore(textBefore, PHONE_LABELS);
     const labelAfter = findLabelAfter(textAfter, PHONE_LABELS);
-    const labelTerms = [...(labelBefore?.terms ?? []), ...(labelAfter?.terms ?? [])];
+    if (!LIST_SEPARATOR.test(textBefore)) sharedTerms = labelBefore?.terms ?? [];
+    const labelTerms = [...sharedTerms, ...(labelAfter?.terms ?? [])];
     const hasWordLabel = labelTerms.some((term) => term.text.length > 1) && !(isJapanese && countDigits(value) === 7);
     if (!hasWordLabel && !isPlausibleWithoutLabel(value, textBefore, textAfter, isJapanese)) return [];
     const labeledStart = labelBefore ? consumedEnd + labelBefore.start : start;

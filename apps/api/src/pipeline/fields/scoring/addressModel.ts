@@ -1,15 +1,23 @@
 import { countMatches, hasCjk } from '../text/scripts';
-import { findTerms, hasTerm, tagText, type TaggedText } from '../vocabulary/terms';
+import { findTerms, getCoverage, hasTerm, tagText, type TaggedText } from '../vocabulary/terms';
 import { COLUMN_SEPARATOR } from './boundaries';
 import type { Candidate } from './candidates';
-import { isNotice, measureProminence, measureSizeChange, type FieldModel } from './features';
+import {
+  countSeparators,
+  isNotice,
+  measureProminence,
+  measureProse,
+  measureSizeChange,
+  type FieldModel,
+} from './features';
 
 const NUMERAL = '[\\d〇一二三四五六七八九十]';
+const ANY_NUMERAL = new RegExp(NUMERAL);
 const POSTAL_CODE = new RegExp(
   [
     `(?<!${NUMERAL}|-)${NUMERAL}{3}[\\p{Pd}ー−]${NUMERAL}{4}(?![\\d-])`, // Japan
     '\\b\\d{4,5}-\\d{3,4}\\b', // Brazil, Portugal, ZIP+4
-    '\\b[A-Z]{1,2}\\d[A-Z\\d]? ?\\d[A-Z]{2}\\b', // United Kingdom
+    '\\b[A-Z]{1,2}\\d[A-Z\\d]? ?\\d[A-Z\\d][A-Z]\\b', // United Kingdom
     '\\b[A-Z]\\d[A-Z] ?\\d[A-Z]\\d\\b', // Canada
     '\\b(?:NSW|VIC|QLD|WA|SA|TAS|ACT|NT),? ?\\d{4}\\b', // Australia
     '(?<=\\p{L}[.,]?[ :–-]{0,3})(?:\\d{5,6}|\\d{3} \\d{3})(?![\\d:-])', // after a state or city
@@ -45,15 +53,31 @@ function hasBuilding(tagged: TaggedText): boolean {
   return hasTerm(tagged, 'buildingWords') || /\d ?\/?F\b|#\d/.test(tagged.text);
 }
 
-/** Returns how much one line or column looks like a part of an address, from -1 to 1. */
-function measureAddressEvidence(part: TaggedText): number {
+function hasHouseNumber({ text }: TaggedText): boolean {
+  return /^\d{1,5}[a-z]?(?:[/-]\d+)?,? \p{Lu}\p{L}+ \p{L}|\p{L}{3},? (?:n[º°o.]+ ?)?\d{1,3} ?[a-z]?(?:$|[,\n])/u.test(
+    text,
+  );
+}
+
+/** Returns how much one line or column looks like a part of an address, from -1 to 1. Unknown place names give 0. */
+export function measureAddressEvidence(part: TaggedText): number {
+  if (hasTerm(part, 'noticeWords', 'socialNetworks')) return -1;
   if (hasPostalCode(part) || hasStreet(part)) return 1;
-  if (hasTerm(part, 'legalForms', 'titles', 'noticeWords', 'departmentUnits')) return -1;
-  const hasNumber = new RegExp(NUMERAL).test(part.text);
-  if (hasBuilding(part)) return hasNumber ? 1 : 0.6;
-  if (hasTerm(part, 'businessWords', 'sloganWords', 'phone', 'mobile', 'fax', 'extension')) return -1;
-  if (hasRegion(part) || hasTerm(part, 'streetWords')) return 0.6;
-  return hasNumber && /\p{L}{3}/u.test(part.text) ? 0.4 : -0.8;
+  if (hasTerm(part, 'legalForms', 'titles')) return -1;
+  const hasNumber = ANY_NUMERAL.test(part.text);
+  if (hasBuilding(part) && hasNumber) return 1;
+  if (hasTerm(part, 'departmentUnits')) return -1;
+  if (hasBuilding(part) || hasHouseNumber(part)) return 0.6;
+  if (hasTerm(part, 'businessWords', 'businessFunctions', 'extension')) return -1;
+  if (measureProse(part) === 1) return -1;
+  if (hasRegion(part) || hasTerm(part, 'streetWords') || getCoverage(part, 'stateCodes') === 1) return 0.6;
+  if (!/\p{L}{3}/u.test(part.text)) return hasNumber ? 0 : -0.5;
+  return hasNumber ? 0.3 : 0;
+}
+
+/** Counts the first and last lines that nothing marks as parts of an address. */
+function countUnmarkedEdges({ phrases }: Candidate): number {
+  return [phrases[0], phrases.at(-1)].filter((phrase) => phrase && measureAddressEvidence(phrase) === 0).length;
 }
 
 function sumPartEvidence({ phrases }: Candidate): number {
@@ -83,8 +107,12 @@ export const ADDRESS_MODEL: FieldModel = {
     street: [3.5, hasStreet],
     region: [2.5, hasRegion],
     addressParts: [3, sumPartEvidence],
+    houseNumberOnly: [2, (candidate) => hasHouseNumber(candidate) && !hasStreet(candidate)],
+    separators: [1.5, countSeparators],
+    columnGaps: [-2.5, ({ text }) => countMatches(text, /\t/g)],
+    unmarkedEdges: [-1.2, countUnmarkedEdges],
     extraAddresses: [-7, countExtraAddresses],
-    notice: [-4, isNotice],
+    notice: [-2, isNotice],
     legalForm: [-3, (candidate) => hasTerm(candidate, 'legalForms') && !/\bCO,? \d/.test(candidate.text)],
     prominence: [-2, (candidate, context) => Math.max(0, measureProminence(candidate, context) - 0.3)],
     sizeChange: [-2, measureSizeChange],

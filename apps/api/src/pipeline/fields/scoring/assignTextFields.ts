@@ -3,9 +3,9 @@ import { isFreeMailDomain } from '../../../lib/freeMailDomains';
 import type { FieldDrafts, Suspect } from '../drafts';
 import type { CardLocale } from '../locale';
 import { getExtent, getMedian } from '../text/geometry';
-import type { Segment } from '../text/segments';
+import { joinSegments, sliceSegment, type Segment } from '../text/segments';
 import { getCoverage, tagText } from '../vocabulary/terms';
-import { listCandidates } from './candidates';
+import { listCandidates, type Candidate } from './candidates';
 import { TEXT_FIELD_KEYS, type SideContext } from './features';
 import { getMarginals, searchHypotheses } from './jointSearch';
 
@@ -26,6 +26,11 @@ export function createSideContext(rows: Segment[], { email, website }: FieldDraf
   };
 }
 
+function includeLabel({ phrases: [first], segment }: Candidate): Segment {
+  if (!first?.opening.isAddressLabel) return segment;
+  return joinSegments([sliceSegment(first.row, first.opening.start, first.opening.end), segment], '');
+}
+
 /** Assigns the fields that have no pattern: name, company, title, department, address and the readings. */
 export function assignTextFields(rows: Segment[], context: SideContext): { drafts: FieldDrafts; suspects: Suspect[] } {
   const hypotheses = searchHypotheses(listCandidates(rows), context);
@@ -36,7 +41,12 @@ export function assignTextFields(rows: Segment[], context: SideContext): { draft
     const marginals = getMarginals(hypotheses, fieldKey);
     const assignmentProbability = marginals.get(chosen) ?? 0;
     if (chosen) {
-      drafts[fieldKey] = { value: chosen.text.replaceAll('\t', ' '), segment: chosen.segment, assignmentProbability };
+      drafts[fieldKey] = {
+        value: chosen.text.replaceAll('\t', ' '),
+        segment: chosen.segment,
+        labeledSegment: includeLabel(chosen),
+        assignmentProbability,
+      };
     } else if (1 - assignmentProbability >= MIN_SUSPECT_PROBABILITY) {
       suspects.push(
         ...[...marginals.keys()].flatMap((candidate) => (candidate ? { fieldKey, segment: candidate.segment } : [])),

@@ -46,13 +46,16 @@ function listPhrases(row: Segment): Phrase[] {
 
 /** Returns the phrases that could continue `phrase` on the nearest line below it. */
 function findContinuations(phrase: Phrase, phrases: Phrase[]): Phrase[] {
-  if (phrase.closing.cohesion > 0) return [];
+  if (phrase.closing.cohesion > 0 || phrase.opening.cohesion === 1) return [];
   const phrasesBelow = phrases.filter(
     ({ row, opening, closing, extent }) =>
       row !== phrase.row && opening.cohesion === 0 && closing.cohesion < 1 && isNextLine(phrase.extent, extent),
   );
   const nearestEdge = Math.min(...phrasesBelow.map(({ extent }) => extent.before));
-  return phrasesBelow.filter(({ extent }) => extent.before < nearestEdge + extent.textSize / 2);
+  const nearestRows = phrasesBelow
+    .filter(({ extent }) => extent.before < nearestEdge + extent.textSize / 2)
+    .map(({ row }) => row);
+  return phrasesBelow.filter(({ row }) => nearestRows.includes(row));
 }
 
 function createCandidate(phrases: Phrase[]): Candidate {

@@ -1,14 +1,25 @@
 import { matchDomainName } from '../crossChecks';
-import { endsWithTerm, findTerms, getCoverage, hasTerm, startsWithTerm, type TaggedText } from '../vocabulary/terms';
-import { hasPostalCode, hasStreet } from './addressModel';
-import type { Candidate } from './candidates';
+import { getSizeRatio } from '../text/geometry';
+import {
+  endsWithTerm,
+  findTerms,
+  getCoverage,
+  hasTerm,
+  startsWithTerm,
+  tagText,
+  type TaggedText,
+} from '../vocabulary/terms';
+import { measureAddressEvidence } from './addressModel';
+import type { Candidate, Phrase } from './candidates';
 import {
   countLineBreaks,
   countSeparators,
+  isListItem,
   isNotice,
   measureProminence,
   measureProse,
   measureProximity,
+  sumLinePairs,
   type FieldModel,
 } from './features';
 import { KANA_ONLY } from './nameModel';
@@ -27,27 +38,53 @@ function hasTextAroundLegalForm(candidate: Candidate): boolean {
   return hasTerm(candidate, 'legalForms') && !isAtEdge;
 }
 
+function isLegalForm(tagged: TaggedText): boolean {
+  return getCoverage(tagged, 'legalForms', 'shortLegalForms', 'connectives') === 1;
+}
+
 function isGeneric(tagged: TaggedText): boolean {
   return getCoverage(tagged, 'businessWords', 'legalForms', 'shortLegalForms', 'connectives') === 1;
 }
 
-/** A brand above its trade or legal form, or below it, as in a logo. */
-function isBrandWithDescriptor({ phrases }: Candidate): boolean {
-  return phrases.length === 2 && phrases.filter(isGeneric).length === 1;
+function isTagline(phrase: Phrase): boolean {
+  return !hasLegalForm(phrase) && !isGeneric(phrase) && (measureProse(phrase) > 0 || /[,.] /.test(phrase.text));
 }
 
-function measureBestMatch({ text }: Candidate, names: string[]): number {
-  return Math.max(0, ...names.map((name) => matchDomainName(text, name)));
+/** Returns how likely `lower` is to continue the name on the line above it, from -1 to 1. */
+function measureContinuation(upper: Phrase, lower: Phrase): number {
+  const isRepetition = upper.tokens[0]?.text === lower.tokens[0]?.text;
+  const isComplete = hasLegalForm(upper) && !isGeneric(upper) && !endsWithTerm(upper, 'connectives');
+  if (isRepetition || (isComplete && !isLegalForm(lower)) || isTagline(lower)) return -1;
+  if (isGeneric(upper) || isGeneric(lower)) return 1;
+  const isSameSize = getSizeRatio(upper.extent, lower.extent) > 0.8;
+  const isUpperCase = !/[\p{Ll}\p{Lo}\d]/u.test(upper.text + lower.text);
+  const hasDescriptor = hasLegalForm(lower) || hasTerm(lower, 'businessWords');
+  return Math.min(1, 0.55 * Number(isSameSize) + 0.55 * Number(isUpperCase) + 0.4 * Number(hasDescriptor));
+}
+
+/** A Latin word mark beside a CJK name that is complete without it. */
+function hasWordMark({ text, isCjk }: Candidate): boolean {
+  const remainder = text.replace(/^[A-Za-z ]{4,}\s|\s[A-Za-z .,]{4,}$/, '');
+  return isCjk && remainder !== text && !isGeneric(tagText(remainder));
+}
+
+function measureBestMatch({ text, isCjk }: Candidate, names: string[]): number {
+  return isCjk ? 0 : Math.max(0, ...names.map((name) => matchDomainName(text, name)));
 }
 
 export const COMPANY_MODEL: FieldModel = {
-  bias: -1.5,
+  bias: -1.2,
   features: {
     legalForm: [7, hasLegalForm],
     textAroundLegalForm: [-3.5, hasTextAroundLegalForm],
     businessWord: [2.5, (candidate) => hasTerm(candidate, 'businessWords')],
+    ampersand: [1, ({ text }) => /\p{L} [&+] \p{L}/u.test(text)],
+    onlyFunctionWords: [
+      -2,
+      (candidate) => getCoverage(candidate, 'businessFunctions', 'titleModifiers', 'connectives') === 1,
+    ],
     onlyGenericWords: [-2.5, isGeneric],
-    onlyLegalForm: [-5, (candidate) => getCoverage(candidate, 'legalForms', 'shortLegalForms', 'connectives') === 1],
+    onlyLegalForm: [-8, isLegalForm],
     spelledByDomain: [5, (candidate, { domainNames }) => measureBestMatch(candidate, domainNames)],
     spelledByMailbox: [
       2,
@@ -60,25 +97,27 @@ export const COMPANY_MODEL: FieldModel = {
     ],
     latinOnCjkCard: [-2, ({ isCjk }, { language }) => !isCjk && language !== 'en'],
     cjkOnLatinCard: [-3, ({ isCjk }, { language }) => isCjk && language === 'en'],
-    monogram: [-3, ({ text }) => /(?:^|[\t\n])\p{Script=Latin}{1,2}(?:$|[\t\n])/u.test(text)],
+    monogram: [
+      -3,
+      (candidate) =>
+        /(?:^|[\t\n])\p{Script=Latin}{1,2}[\t\n]/u.test(candidate.text + (hasLegalForm(candidate) ? '' : '\n')),
+    ],
     titleWord: [-4, (candidate) => hasTerm(candidate, 'titles')],
     departmentWord: [
       -4,
       (candidate) => hasTerm(candidate, 'departmentUnits') || endsWithTerm(candidate, 'departmentSuffixes'),
     ],
-    address: [-4, (candidate) => hasPostalCode(candidate) || hasStreet(candidate)],
+    address: [-4, (candidate) => candidate.phrases.some((phrase) => measureAddressEvidence(phrase) === 1)],
     placeName: [-2, (candidate) => getCoverage(candidate, 'regions', 'stateCodes') === 1],
     digits: [-2, ({ text }) => /\d\d/.test(text)],
     noLetters: [-6, ({ text }) => !/\p{L}/u.test(text)],
     prose: [-4, measureProse],
+    listItem: [-2.5, isListItem],
     notice: [-4, isNotice],
     separators: [-2.5, countSeparators],
-    lineBreaks: [-3, countLineBreaks],
-    brandWithDescriptor: [3, isBrandWithDescriptor],
-    lineAfterLegalForm: [
-      -4,
-      ({ phrases }) => phrases.slice(0, -1).some((phrase) => hasLegalForm(phrase) && !isGeneric(phrase)),
-    ],
+    wordMark: [-3, hasWordMark],
+    lineBreaks: [-2.5, countLineBreaks],
+    continuedName: [5.5, (candidate) => sumLinePairs(candidate, measureContinuation)],
     tooLong: [-0.7, ({ tokens, isCjk }) => Math.max(0, tokens.length - (isCjk ? 22 : 6))],
   },
   relations: {},

@@ -1,10 +1,18 @@
 import type { CardLocale } from '../locale';
-import { getDistance, getMisalignment, getSizeRatio, type Extent } from '../text/geometry';
+import { getDistance, getMisalignment, getSizeRatio } from '../text/geometry';
 import { countMatches, hasCjk } from '../text/scripts';
-import { getPrintedCharacters } from '../text/segments';
-import { findTerms, hasTerm } from '../vocabulary/terms';
+import { measureIllegibility } from '../text/segments';
+import {
+  endsWithTerm,
+  findTerms,
+  getCoverage,
+  hasTerm,
+  startsWithTerm,
+  tagText,
+  type TaggedText,
+} from '../vocabulary/terms';
 import { COLUMN_SEPARATOR } from './boundaries';
-import type { Candidate } from './candidates';
+import type { Candidate, Phrase } from './candidates';
 
 /** The fields that have no pattern, in the order in which the search assigns them. */
 export const TEXT_FIELD_KEYS = [
@@ -60,9 +68,9 @@ export function measureProminence({ extent }: Candidate, { medianTextSize }: Sid
   return clampValue(Math.log2(extent.textSize / medianTextSize), -0.5, 1);
 }
 
-/** Returns 1 for neighbouring text, falling to 0 at a distance of three lines. */
+/** Returns 1 for neighbouring text, falling to 0 at a distance of four lines. */
 export function measureProximity(candidate: Candidate, other: Candidate | undefined): number {
-  return other ? clampValue((3 - getDistance(candidate.extent, other.extent)) / 2, 0, 1) : 0;
+  return other ? clampValue((4 - getDistance(candidate.extent, other.extent)) / 2.5, 0, 1) : 0;
 }
 
 export function countSeparators({ text }: Candidate): number {
@@ -74,28 +82,56 @@ export function countLineBreaks({ phrases }: Candidate): number {
 }
 
 /** Returns the sum of `measure` over each pair of consecutive lines. */
-function sumLinePairs({ phrases }: Candidate, measure: (upper: Extent, lower: Extent) => number): number {
-  return phrases.reduce((sum, { extent }, index) => {
-    const previous = phrases[index - 1];
-    return previous ? sum + measure(previous.extent, extent) : sum;
+export function sumLinePairs({ phrases }: Candidate, measure: (upper: Phrase, lower: Phrase) => number): number {
+  return phrases.reduce((sum, lower, index) => {
+    const upper = phrases[index - 1];
+    return upper ? sum + measure(upper, lower) : sum;
   }, 0);
 }
 
 export function measureSizeChange(candidate: Candidate): number {
-  return sumLinePairs(candidate, (upper, lower) => clampValue((0.8 - getSizeRatio(upper, lower)) * 4, 0, 1));
+  return sumLinePairs(candidate, (upper, lower) =>
+    clampValue((0.8 - getSizeRatio(upper.extent, lower.extent)) * 4, 0, 1),
+  );
 }
 
 /** Returns how much the text reads like a sentence, from 0 to 1. */
-export function measureProse(candidate: Candidate): number {
+export function measureProse(candidate: TaggedText): number {
   const { text } = candidate;
   const isSentenceCase = /^\p{Lu}\S*(?: \p{Ll}\S*){2,}$/u.test(text);
   const hasFinalPunctuation = /[!?。…]|\p{Ll}{5}\.$|^["“「]/u.test(text);
-  const cueCount = findTerms(candidate, 'sloganWords').length + Number(isSentenceCase) + Number(hasFinalPunctuation);
+  const particleCount = countMatches(
+    text,
+    /(?<=[\p{Script=Han}\p{Script=Katakana}ー])[のとがにはでも](?=[\p{Script=Han}\p{Script=Katakana}])/gu,
+  );
+  const cueCount =
+    findTerms(candidate, 'sloganWords').length + particleCount + Number(isSentenceCase) + Number(hasFinalPunctuation);
   return Math.min(1, cueCount / 2);
 }
 
-export function isNotice(candidate: Candidate): boolean {
-  return hasTerm(candidate, 'noticeWords', 'socialNetworks') || candidate.text.includes('@');
+/** Whether the text is a certification, opening hours, a social handle or a phone extension. */
+export function isNotice(candidate: TaggedText): boolean {
+  const isExtension = startsWithTerm(candidate, 'extension') && /^\D{1,11}\d+\)?$/.test(candidate.text);
+  return isExtension || hasTerm(candidate, 'noticeWords', 'socialNetworks') || /@|www/.test(candidate.text);
+}
+
+/** Whether the text comes from a row such as "Gates · Railings · Stairs", which lists products or services. */
+export function isListItem({ phrases }: Candidate): boolean {
+  return phrases.some(
+    ({ row }) =>
+      countMatches(row.text, /\p{L}(?: ?[•·*、] ?| [/|\p{Pd}] |, )(?=\p{L})/gu) >= 2 &&
+      !hasTerm(tagText(row.text), 'titles', 'postNominals', 'legalForms', 'departmentUnits'),
+  );
+}
+
+/** Whether a line break falls inside a phrase, as in "Head of / Sales" and "Senior / Engineer". */
+function isWrapped({ phrases: [first, second] }: Candidate): boolean {
+  if (!first || !second) return false;
+  return (
+    endsWithTerm(first, 'connectives') ||
+    startsWithTerm(second, 'connectives') ||
+    getCoverage(first, 'titleModifiers') === 1
+  );
 }
 
 /** Features of every field. */
@@ -106,18 +142,19 @@ export const COMMON_FEATURES: Features<SideContext> = {
   ],
   misalignedLines: [
     -1.5,
-    (candidate) => sumLinePairs(candidate, (upper, lower) => clampValue(getMisalignment(upper, lower) - 1, 0, 1)),
+    (candidate) =>
+      sumLinePairs(candidate, (upper, lower) => clampValue(getMisalignment(upper.extent, lower.extent) - 1, 0, 1)),
   ],
+  wrapped: [3.5, isWrapped],
+  danglingConnective: [
+    -3,
+    (candidate) => endsWithTerm(candidate, 'connectives') && !hasTerm(candidate, 'stateCodes', 'postNominals'),
+  ],
+  onlyLabel: [-4, (candidate) => getCoverage(candidate, 'phone', 'mobile', 'fax', 'email', 'website', 'address') === 1],
   linesInTwoScripts: [
-    -4,
+    -6,
     ({ phrases, isCjk }) => isCjk && phrases.some(({ text }) => !hasCjk(text) && /\p{L}{2}/u.test(text)),
   ],
   singleCharacter: [-6, ({ text }) => countMatches(text, /[\p{L}\p{N}]/gu) < 2],
-  illegible: [
-    -6,
-    ({ segment }) => {
-      const characters = getPrintedCharacters(segment);
-      return characters.filter(({ confidence }) => confidence < 0.5).length / characters.length;
-    },
-  ],
+  illegible: [-6, ({ segment }) => measureIllegibility(segment)],
 };

@@ -37,7 +37,7 @@ const BEAM_WIDTH = 100;
 const COMMON_RELATIONS: Features<Selection> = {
   // Both neighbours paid for the cut between them, although a cut that leaves no text over is the likelier kind.
   sharesCut: [
-    8,
+    7,
     ({ phrases }, selection) => {
       const cuts = phrases.flatMap(({ opening, closing }) => [opening, closing]).filter(({ cohesion }) => cohesion > 0);
       if (cuts.length === 0) return 0;

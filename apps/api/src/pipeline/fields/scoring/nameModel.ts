@@ -6,6 +6,7 @@ import type { Candidate } from './candidates';
 import {
   countLineBreaks,
   countSeparators,
+  isListItem,
   isNotice,
   measureProminence,
   measureProse,
@@ -50,10 +51,11 @@ function hasCjkNameShape({ text }: Candidate): boolean {
   return KANJI_NAME.test(text.replace(/\s/g, '')) || KANA_NAME.test(text);
 }
 
-function hasCjkFamilyName(candidate: Candidate, { language }: SideContext): boolean {
-  const isChineseName =
-    candidate.tokens.length <= (language === 'zh' ? 4 : 3) && startsWithTerm(candidate, 'chineseFamilyNames');
-  return hasCjkNameShape(candidate) && (isChineseName || startsWithTerm(candidate, 'japaneseFamilyNames'));
+function measureCjkFamilyName(candidate: Candidate, { language }: SideContext): number {
+  if (!hasCjkNameShape(candidate)) return 0;
+  if (startsWithTerm(candidate, 'japaneseFamilyNames')) return 1;
+  const isChineseName = candidate.tokens.length <= 4 && startsWithTerm(candidate, 'chineseFamilyNames');
+  return Number(isChineseName) * (language === 'zh' ? 1 : 0.2);
 }
 
 /** Returns the Latin spelling of a name as far as it is known: of a name in kanji, only the family name. */
@@ -76,6 +78,7 @@ const OTHER_FIELD_FEATURES: Features<SideContext> = {
   titleWord: [-5, (candidate) => hasTerm(candidate, 'titles')],
   placeName: [-3, (candidate) => getCoverage(candidate, 'regions', 'streetWords', 'buildingWords') > 0.6],
   prose: [-3.5, measureProse],
+  listItem: [-2.5, isListItem],
   notice: [-3, isNotice],
 };
 
@@ -86,7 +89,12 @@ export const NAME_MODEL: FieldModel = {
     nameShape: [3.5, (candidate) => hasLatinNameShape(candidate) || hasCjkNameShape(candidate)],
     givenName: [2.5, (candidate) => (candidate.isCjk ? endsWithTerm : hasTerm)(candidate, 'givenNames')],
     familyName: [1.5, (candidate) => hasTerm(candidate, 'familyNames')],
-    cjkFamilyName: [3, hasCjkFamilyName],
+    cjkFamilyName: [3, measureCjkFamilyName],
+    halfOfJapaneseName: [
+      -2.5,
+      ({ tokens, isCjk, text }, { language }) => isCjk && language === 'ja' && tokens.length < 3 && !/\s/.test(text),
+    ],
+    onlyFamilyName: [-3, (candidate) => getCoverage(candidate, 'japaneseFamilyNames') === 1],
     honorificOrPostNominal: [
       2,
       (candidate) =>
@@ -103,8 +111,17 @@ export const NAME_MODEL: FieldModel = {
     cjkOnLatinCard: [-2, ({ isCjk }, { language }) => isCjk && language === 'en'],
     twoScripts: [-3, ({ isCjk, text }) => isCjk && /[A-Za-z]{2}/.test(text)],
     departmentSuffix: [-3, (candidate) => endsWithTerm(candidate, 'departmentSuffixes')],
-    separators: [-3, (candidate) => (hasCjkNameShape(candidate) ? -0.3 : countSeparators(candidate))],
+    separators: [
+      -3,
+      (candidate) =>
+        hasCjkNameShape(candidate) ? -0.6 * Number(candidate.text.includes('\t')) : countSeparators(candidate),
+    ],
     lineBreaks: [-2.5, countLineBreaks],
+    wrappedHeadline: [
+      3.5,
+      ({ phrases }, { medianTextSize }) =>
+        phrases.length === 2 && phrases.every(({ extent }) => extent.textSize > 1.35 * medianTextSize),
+    ],
     sizeChange: [-4, measureSizeChange],
     tooLong: [-1, ({ tokens, isCjk }) => Math.max(0, tokens.length - (isCjk ? 10 : 6))],
   },
@@ -113,13 +130,13 @@ export const NAME_MODEL: FieldModel = {
 
 /** Furigana or a romanisation beside a name in kanji. */
 export const NAME_READING_MODEL: FieldModel = {
-  bias: -6,
+  bias: -7.5,
   features: {
     ...OTHER_FIELD_FEATURES,
     kana: [5, ({ text }) => KANA_ONLY.test(text)],
     hiragana: [2, ({ text }) => /^[\p{Script=Hiragana}\s]+$/u.test(text)],
     latinNameShape: [5, hasLatinNameShape],
-    knownName: [2, (candidate) => !candidate.isCjk && hasTerm(candidate, 'givenNames', 'familyNames')],
+    knownName: [3, (candidate) => !candidate.isCjk && hasTerm(candidate, 'givenNames', 'familyNames')],
     spelledByMailbox: [
       4,
       (candidate, context) => !/\p{Script=Han}/u.test(candidate.text) && measureMailboxMatch(candidate, context),
@@ -129,7 +146,7 @@ export const NAME_READING_MODEL: FieldModel = {
   },
   relations: {
     noCjkName: [-20, (_candidate, { fullName }) => !fullName?.isCjk],
-    nearName: [4, (candidate, { fullName }) => measureProximity(candidate, fullName)],
+    nearName: [5.5, (candidate, { fullName }) => measureProximity(candidate, fullName)],
     asLargeAsName: [
       -1.5,
       ({ extent }, { fullName }) => fullName !== undefined && getSizeRatio(extent, fullName.extent) > 0.9,

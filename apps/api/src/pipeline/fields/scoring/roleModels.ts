@@ -1,11 +1,13 @@
 import { matchDomainName } from '../crossChecks';
+import { getSizeRatio } from '../text/geometry';
 import { endsWithTerm, findTerms, getCoverage, hasTerm, type TaggedText } from '../vocabulary/terms';
-import { hasPostalCode, hasStreet } from './addressModel';
+import { measureAddressEvidence } from './addressModel';
 import type { Candidate } from './candidates';
 import { hasLegalForm } from './companyModel';
 import {
   countLineBreaks,
   countSeparators,
+  isListItem,
   isNotice,
   measureProminence,
   measureProse,
@@ -16,37 +18,37 @@ import {
   type SideContext,
 } from './features';
 
-/** Whether the text names an organisational unit. The 部 of 部長 belongs to a title and does not count. */
+/** Endings of words for people who do something. They stand in for titles that the vocabulary lacks. */
+const AGENT_NOUN =
+  /\p{L}{3}(?:er|or|ist|ian|ant|eur|euse|rice|iste|ista|ora|eir[oa]|erin|are|tore)(?!\p{L})|[ァ-ヶ]{3}(?:ー|スト)$|[長士師員家役官者长师员]$/iu;
+
+function hasUnknownAgentNoun(candidate: Candidate): boolean {
+  const offset = candidate.text.search(AGENT_NOUN);
+  const isKnownWord = !candidate.isCjk && candidate.terms.some(({ start, end }) => start <= offset && offset < end);
+  return offset >= 0 && !isKnownWord && !hasTerm(candidate, 'titles', 'departmentSuffixes');
+}
+
 function hasUnit(tagged: TaggedText): boolean {
-  const otherTerms = findTerms(tagged, 'titles', 'japaneseFamilyNames', 'businessWords');
-  const isOwnWord = (start: number, end: number): boolean =>
-    !otherTerms.some((term) => term.start <= start && end <= term.end);
-  return (
-    hasTerm(tagged, 'departmentUnits') ||
-    findTerms(tagged, 'departmentSuffixes').some(({ start, end }) => start > 0 && isOwnWord(start, end))
-  );
+  return hasTerm(tagged, 'departmentUnits') || findTerms(tagged, 'departmentSuffixes').some(({ start }) => start > 0);
 }
 
 function isUnitName(tagged: TaggedText): boolean {
   return hasUnit(tagged) && (hasTerm(tagged, 'departmentUnits') || endsWithTerm(tagged, 'departmentSuffixes'));
 }
 
-/** Whether a line break falls inside a phrase, as in "Head of / Sales" and "Senior / Engineer". */
-function isWrapped({ phrases: [first, second] }: Candidate): boolean {
-  if (!first || !second) return false;
-  return (
-    endsWithTerm(first, 'connectives') ||
-    /^(?:of|and|&|de) /i.test(second.text) ||
-    getCoverage(first, 'titleModifiers') === 1
-  );
-}
-
 const OTHER_FIELD_FEATURES: Features<SideContext> = {
   legalForm: [-6, hasLegalForm],
   spelledByDomain: [-2.5, ({ text }, { domainNames }) => domainNames.some((name) => matchDomainName(text, name) > 0.7)],
-  address: [-5, (candidate) => hasPostalCode(candidate) || hasStreet(candidate)],
+  address: [-5, (candidate) => candidate.phrases.some((phrase) => measureAddressEvidence(phrase) === 1)],
   digits: [-3, ({ text }) => /\d{3}/.test(text)],
-  prose: [-3, measureProse],
+  noLetters: [-6, ({ text }) => !/\p{L}/u.test(text)],
+  monogram: [
+    -5,
+    (candidate, context) => /^[A-Z]{1,2}$/.test(candidate.text) && measureProminence(candidate, context) > 0.3,
+  ],
+  onlyPostNominals: [-3, (candidate) => getCoverage(candidate, 'postNominals') === 1],
+  prose: [-4, measureProse],
+  listItem: [-2.5, isListItem],
   notice: [-2, isNotice],
   prominence: [-1, (candidate, context) => Math.max(0, measureProminence(candidate, context))],
   latinOnCjkCard: [-2, ({ isCjk }, { language }) => !isCjk && language !== 'en'],
@@ -58,15 +60,19 @@ const OTHER_FIELD_FEATURES: Features<SideContext> = {
 };
 
 export const TITLE_MODEL: FieldModel = {
-  bias: -3.5,
+  bias: -3,
   features: {
     ...OTHER_FIELD_FEATURES,
-    titleWord: [6.5, (candidate) => hasTerm(candidate, 'titles')],
+    titleWord: [6, (candidate) => hasTerm(candidate, 'titles')],
+    agentNoun: [2, (candidate) => hasUnknownAgentNoun(candidate)],
     roleVocabulary: [
       1.5,
       (candidate) => getCoverage(candidate, 'titles', 'titleModifiers', 'businessFunctions', 'connectives'),
     ],
-    textAfterCjkTitle: [-3, (candidate) => candidate.isCjk && !endsWithTerm(candidate, 'titles')],
+    textAfterCjkTitle: [
+      -3,
+      (candidate) => candidate.isCjk && !endsWithTerm(candidate, 'titles') && !AGENT_NOUN.test(candidate.text),
+    ],
     unit: [-2.5, hasUnit],
     separators: [-1, countSeparators],
     severalTitles: [
@@ -75,12 +81,14 @@ export const TITLE_MODEL: FieldModel = {
         countSeparators(candidate) > 0 && findTerms(candidate, 'titles').length > countSeparators(candidate),
     ],
     lineBreaks: [-3, countLineBreaks],
-    titleOnEachLine: [3, ({ phrases }) => phrases.length === 2 && phrases.every((phrase) => hasTerm(phrase, 'titles'))],
-    wrapped: [5, isWrapped],
+    titleOnEachLine: [
+      4.2,
+      ({ phrases }) => phrases.length === 2 && phrases.every((phrase) => hasTerm(phrase, 'titles')),
+    ],
   },
   relations: {
     nearName: [
-      2.5,
+      3,
       (candidate, { fullName, nameReading }) =>
         Math.max(measureProximity(candidate, fullName), measureProximity(candidate, nameReading)),
     ],
@@ -89,7 +97,7 @@ export const TITLE_MODEL: FieldModel = {
 };
 
 export const DEPARTMENT_MODEL: FieldModel = {
-  bias: -4,
+  bias: -3.5,
   features: {
     ...OTHER_FIELD_FEATURES,
     unitName: [6.5, isUnitName],
@@ -106,6 +114,11 @@ export const DEPARTMENT_MODEL: FieldModel = {
     unitOnEachLine: [5, (candidate) => candidate.phrases.every(isUnitName) && countLineBreaks(candidate)],
   },
   relations: {
+    styledAsTitle: [
+      1.5,
+      (candidate, { title }) =>
+        title !== undefined && getSizeRatio(candidate.extent, title.extent) > 0.7 && measureProximity(candidate, title),
+    ],
     nearTitleOrName: [
       2.5,
       (candidate, { title, fullName }) =>

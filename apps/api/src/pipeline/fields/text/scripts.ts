@@ -1,5 +1,10 @@
+import { ICON_CHARACTERS } from '../../ocr/recognition/alphabet';
+
 /** The body of a character class that matches kanji, hanzi and kana. */
 export const CJK_CLASS = '\\p{Script=Han}\\p{Script=Hiragana}\\p{Script=Katakana}ー';
+
+/** The body of a character class that matches the icons that the OCR engine reports. */
+export const ICON_CLASS = Object.values(ICON_CHARACTERS).join('');
 
 const CJK_CHARACTER = new RegExp(`[${CJK_CLASS}]`, 'u');
 const UNDECOMPOSED_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i' };

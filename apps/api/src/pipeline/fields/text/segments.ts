@@ -1,4 +1,6 @@
+import { UNREADABLE_CHARACTER } from '../../ocr/recognition/alphabet';
 import type { Box, CardSide, OcrCharacter, OcrLine, TextSpan } from '../../types';
+import { ICON_CLASS } from './scripts';
 
 export interface SourceCharacter extends OcrCharacter {
   line: OcrLine;
@@ -13,8 +15,12 @@ export interface Segment {
   characters: SourceCharacter[];
 }
 
-const LEADING_PUNCTUATION = /^[^\p{L}\p{N}(+#@〒"“「]*/u;
-const TRAILING_PUNCTUATION = /(?<=^|[\p{L}\p{N}).!?+"”」。])[^\p{L}\p{N}).!?+"”」。]*$/u;
+const CONTENT_CLASS = `\\p{L}\\p{N}${UNREADABLE_CHARACTER}`;
+const CONTENT = new RegExp(`[${CONTENT_CLASS}]`, 'u');
+const TRIMMED_TEXT = new RegExp(
+  `(?=[${CONTENT_CLASS}${ICON_CLASS}(+#@&〒"“「]).*[${CONTENT_CLASS}).!?+&®"”」。]`,
+  'su',
+);
 
 export function createSegment(characters: SourceCharacter[]): Segment {
   return {
@@ -29,8 +35,8 @@ export function sliceSegment(segment: Segment, start: number, end?: number): Seg
 
 /** Removes white space, bullets and separators from both ends. */
 export function trimSegment(segment: Segment): Segment {
-  const start = LEADING_PUNCTUATION.exec(segment.text)?.[0].length ?? 0;
-  return sliceSegment(segment, start, segment.text.search(TRAILING_PUNCTUATION));
+  const { 0: text = '', index = 0 } = TRIMMED_TEXT.exec(segment.text) ?? {};
+  return sliceSegment(segment, index, index + text.length);
 }
 
 export function joinSegments(segments: Segment[], separator: ' ' | '\t' | '\n' | ''): Segment {
@@ -60,7 +66,7 @@ export function splitSegment(segment: Segment, separator: RegExp): Segment[] {
 }
 
 export function hasContent(segment: Segment): boolean {
-  return /[\p{L}\p{N}]/u.test(segment.text);
+  return CONTENT.test(segment.text);
 }
 
 export function getPrintedCharacters(segment: Segment): SourceCharacter[] {
@@ -105,4 +111,20 @@ export function getBoxes(segment: Segment): Box[] {
     const end = last.characterIndex === characters.length - 1 ? lineStart + length : last.center + thickness / 2;
     return isVertical ? { ...box, top: start, height: end - start } : { ...box, left: start, width: end - start };
   });
+}
+
+/** Splits `segment` into one piece per OCR line. */
+export function splitByLine(segment: Segment): Segment[] {
+  return getLineRanges(segment)
+    .map(([first, last]) =>
+      sliceSegment(segment, segment.characters.indexOf(first), segment.characters.lastIndexOf(last) + 1),
+    )
+    .map(trimSegment)
+    .filter(hasContent);
+}
+
+/** Returns the share of the printed characters that are more likely misread than not. */
+export function measureIllegibility(segment: Segment): number {
+  const characters = getPrintedCharacters(segment);
+  return characters.filter(({ confidence }) => confidence < 0.5).length / Math.max(1, characters.length);
 }

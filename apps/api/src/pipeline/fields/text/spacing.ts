@@ -7,6 +7,7 @@ const LATIN_COLUMN_PITCH = 1.6;
 const CJK_COLUMN_PITCH = 2.4;
 /** In letter-spaced text, a word gap is at least this multiple of the median distance between letters. */
 const WORD_PITCH_RATIO = 1.35;
+const COLUMN_PITCH_RATIO = 2.4;
 
 function isLetterSpaced(text: string): boolean {
   const words = text.split(' ');
@@ -20,7 +21,8 @@ export function restoreSpacing(characters: SourceCharacter[]): SourceCharacter[]
   if (!line) return [];
   const textSize = line.isVertical ? line.box.width : line.box.height;
   const pitches = printed.map((character, index) => character.center - (printed[index - 1] ?? character).center);
-  const minWordPitch = isLetterSpaced(line.text) ? WORD_PITCH_RATIO * getMedian(pitches.slice(1)) : undefined;
+  const medianPitch = getMedian(pitches.slice(1));
+  const minWordPitch = isLetterSpaced(line.text) ? WORD_PITCH_RATIO * medianPitch : undefined;
 
   return printed.flatMap((character, index) => {
     const previous = printed[index - 1];
@@ -31,7 +33,8 @@ export function restoreSpacing(characters: SourceCharacter[]): SourceCharacter[]
       return pitch > minWordPitch ? [createSeparator(character, ' '), character] : [character];
     }
     const columnPitch = hasCjk(previous.text + character.text) ? CJK_COLUMN_PITCH : LATIN_COLUMN_PITCH;
-    if (pitch > columnPitch * textSize) return [createSeparator(character, '\t'), character];
+    if (pitch > Math.max(columnPitch * textSize, COLUMN_PITCH_RATIO * medianPitch))
+      return [createSeparator(character, '\t'), character];
     return space ? [{ ...space, text: ' ' }, character] : [character];
   });
 }

@@ -1,4 +1,4 @@
-import { CJK_CLASS, foldText } from '../text/scripts';
+import { CJK_CLASS, foldText, ICON_CLASS } from '../text/scripts';
 import addresses from './addresses.json' with { type: 'json' };
 import companies from './companies.json' with { type: 'json' };
 import labels from './labels.json' with { type: 'json' };
@@ -20,7 +20,7 @@ export interface Token {
   end: number;
 }
 
-/** An occurrence of a vocabulary term. */
+/** An occurrence of a vocabulary term. `text` is its spelling in the vocabulary. */
 export interface Term extends Token {
   category: TermCategory;
   reading?: string;
@@ -34,7 +34,7 @@ export interface TaggedText {
 
 type Entry = Omit<Term, 'start' | 'end'>;
 
-const TOKEN = new RegExp(`\\([株有同]\\)|[${CJK_CLASS}、。&]|\\d+|(?:(?![${CJK_CLASS}])\\p{L})+`, 'gu');
+const TOKEN = new RegExp(`\\([株有同]\\)|[${CJK_CLASS}${ICON_CLASS}、。&]|\\d+|(?:(?![${CJK_CLASS}])\\p{L})+`, 'gu');
 const MIN_COMPOUND_PART_LENGTH = 3;
 
 const entriesByKey = new Map<string, Entry[]>();
@@ -68,7 +68,11 @@ for (const category of Object.keys(TERM_LISTS) as TermCategory[]) {
   for (const definition of listTerms(category)) indexTerm(category, definition);
 }
 
-/** Finds every vocabulary term in `text`, overlapping ones included. A term's `text` is its dictionary spelling. */
+function isInsideLongerTerm(term: Term, other: Term): boolean {
+  return other.start <= term.start && term.end <= other.end && other.end - other.start > term.end - term.start;
+}
+
+/** Finds the vocabulary terms in `text`, except those inside a longer term: the 部 of 部長, the "co" of "co-founder". */
 export function tagText(text: string): TaggedText {
   const tokens = tokenizeText(text);
   const terms: Term[] = [];
@@ -86,7 +90,7 @@ export function tagText(text: string): TaggedText {
       addTerms(`*${first.text.slice(offset)}`, first.start, first.end);
     }
   });
-  return { text, tokens, terms };
+  return { text, tokens, terms: terms.filter((term) => !terms.some((other) => isInsideLongerTerm(term, other))) };
 }
 
 export function findTerms({ terms }: TaggedText, ...categories: TermCategory[]): Term[] {

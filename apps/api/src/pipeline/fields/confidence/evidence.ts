@@ -1,0 +1,98 @@
+import { PHONE_FIELD_KEYS, type FieldKey } from '@deckle/shared';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import { parse as parseHostname } from 'tldts';
+import type { FieldDraft, SideDraft } from '../drafts';
+import { clampValue } from '../scoring/features';
+import { getDistance, getExtent, getSizeRatio } from '../text/geometry';
+import { hasCjk } from '../text/scripts';
+import { getPrintedCharacters, splitByLine } from '../text/segments';
+import { getCoverage, tagText, type TermCategory } from '../vocabulary/terms';
+
+export interface FieldInContext {
+  fieldKey: FieldKey;
+  draft: FieldDraft;
+  side: SideDraft;
+}
+
+/** Feature values or their weights, by name, for the two ways in which a field can be wrong. */
+export type Evidence = Record<'reading' | 'assignment', Record<string, number>>;
+
+type Measures = Record<string, (field: FieldInContext) => number | boolean>;
+
+const KNOWN_WORDS: TermCategory[] = [
+  'titles',
+  'titleModifiers',
+  'departmentUnits',
+  'departmentSuffixes',
+  'businessFunctions',
+  'businessWords',
+  'legalForms',
+  'connectives',
+  'givenNames',
+  'familyNames',
+  'japaneseFamilyNames',
+  'chineseFamilyNames',
+];
+
+/** Returns the log-odds of `probability`, scaled to about the range of the other features. */
+function toScaledLogOdds(probability: number): number {
+  const clamped = clampValue(probability, 0.01, 0.9995);
+  return Math.log(clamped / (1 - clamped)) / 4;
+}
+
+function isField(...fieldKeys: FieldKey[]): (field: FieldInContext) => boolean {
+  return ({ fieldKey }) => fieldKeys.includes(fieldKey);
+}
+
+const isNumber = isField(...PHONE_FIELD_KEYS);
+const isInternetAddress = isField('email', 'website');
+
+function hasNeighboringLeftover({ draft, side }: FieldInContext): boolean {
+  const extent = getExtent(draft.segment);
+  return side.leftovers
+    .flatMap(splitByLine)
+    .map(getExtent)
+    .some((other) => getDistance(extent, other) < 1 && getSizeRatio(extent, other) > 0.5);
+}
+
+const FIELD_MEASURES: Measures = {
+  bias: () => 1,
+  isName: isField('fullName', 'nameReading'),
+  isCompany: isField('company', 'companyReading'),
+  isTitle: isField('title'),
+  isDepartment: isField('department'),
+  isAddress: isField('address'),
+  isNumber,
+  isInternetAddress,
+};
+
+const READING_MEASURES: Measures = {
+  ...FIELD_MEASURES,
+  allCharacters: ({ draft }) =>
+    toScaledLogOdds(
+      [...new Set(draft.segment.characters)].reduce((product, { confidence }) => product * confidence, 1),
+    ),
+  wholeLines: ({ draft }) => toScaledLogOdds(Math.min(...draft.segment.characters.map(({ line }) => line.confidence))),
+  wholeSide: ({ side }) => {
+    const characters = side.rows.flatMap(getPrintedCharacters);
+    return toScaledLogOdds(characters.reduce((sum, { confidence }) => sum + confidence, 0) / characters.length);
+  },
+  cjk: ({ draft }) => hasCjk(draft.value),
+  vertical: ({ draft }) => getExtent(draft.segment).isVertical,
+  knownWords: ({ draft }) => getCoverage(tagText(draft.value), ...KNOWN_WORDS) === 1,
+  validNumber: (field) =>
+    isNumber(field) && parsePhoneNumberFromString(field.draft.value, field.side.locale.country)?.isValid() === true,
+  unknownSuffix: (field) => isInternetAddress(field) && !parseHostname(field.draft.value).isIcann,
+};
+
+const ASSIGNMENT_MEASURES: Measures = {
+  ...FIELD_MEASURES,
+  searchProbability: ({ draft }) => toScaledLogOdds(draft.assignmentProbability),
+  neighboringLeftover: hasNeighboringLeftover,
+};
+
+export function measureEvidence(field: FieldInContext): Evidence {
+  const applyMeasures = (measures: Measures): Record<string, number> =>
+    Object.fromEntries(Object.entries(measures).map(([name, measure]) => [name, Number(measure(field))]));
+  return { reading: applyMeasures(READING_MEASURES), assignment: applyMeasures(ASSIGNMENT_MEASURES) };
+}

@@ -1,0 +1,46 @@
+import { FIELD_KEYS, isValidFieldValue, normalizeFieldValue } from '@deckle/shared';
+import { UNREADABLE_CHARACTER } from '../ocr/recognition/alphabet';
+import type { RecognizedSide } from '../types';
+import { assignContacts } from './contacts/assignContacts';
+import type { FieldDrafts, SideDraft, Suspect } from './drafts';
+import { detectLocale } from './locale';
+import { findMissedFields } from './missedFields';
+import { repairDrafts } from './repair/repairDrafts';
+import { assignTextFields, createSideContext } from './scoring/assignTextFields';
+import { buildRows } from './text/rows';
+import { subtractSegments } from './text/segments';
+
+/** Normalises the valid values. An invalid or unreadable one becomes a suspect, so that a person reads it. */
+function validateDrafts(candidateDrafts: FieldDrafts): { drafts: FieldDrafts; suspects: Suspect[] } {
+  const drafts: FieldDrafts = {};
+  const suspects: Suspect[] = [];
+  for (const fieldKey of FIELD_KEYS) {
+    const draft = candidateDrafts[fieldKey];
+    if (!draft) continue;
+    if (isValidFieldValue(fieldKey, draft.value) && !draft.value.includes(UNREADABLE_CHARACTER)) {
+      drafts[fieldKey] = { ...draft, value: normalizeFieldValue(fieldKey, draft.value) };
+    } else {
+      suspects.push({ fieldKey, segment: draft.segment });
+    }
+  }
+  return { drafts, suspects };
+}
+
+/** Assigns the printed text of one side. */
+export function draftSide({ lines }: RecognizedSide): SideDraft {
+  const rows = buildRows(lines);
+  const locale = detectLocale(rows.map(({ text }) => text).join('\n'));
+  const contacts = assignContacts(rows, locale);
+  const context = createSideContext(rows, contacts.drafts, locale);
+  const texts = assignTextFields(contacts.remainingRows, context);
+  const { drafts, suspects } = validateDrafts(repairDrafts({ ...contacts.drafts, ...texts.drafts }));
+  const usedSegments = Object.values(drafts).map(({ segment, labeledSegment }) => labeledSegment ?? segment);
+  const leftovers = rows.flatMap((row) => subtractSegments(row, usedSegments));
+  return {
+    locale,
+    rows,
+    drafts,
+    leftovers,
+    suspects: [...suspects, ...texts.suspects, ...findMissedFields(leftovers, drafts, context)],
+  };
+}

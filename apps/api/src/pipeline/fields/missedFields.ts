@@ -1,0 +1,83 @@
+import type { FieldKey } from '@deckle/shared';
+import { findLabelBefore } from './contacts/labels';
+import type { FieldDrafts, Suspect } from './drafts';
+import { measureAddressEvidence } from './scoring/addressModel';
+import { isNotice, measureProse, type SideContext } from './scoring/features';
+import { getDistance, getExtent, type Extent } from './text/geometry';
+import { countMatches } from './text/scripts';
+import { measureIllegibility, splitSegment, type Segment } from './text/segments';
+import { startsWithTerm, tagText, type TaggedText } from './vocabulary/terms';
+
+interface Leftover extends TaggedText {
+  segment: Segment;
+  extent: Extent;
+  /** Long enough to be text, but not read. */
+  isIllegible: boolean;
+}
+
+const MIN_ILLEGIBLE_SHARE = 0.3;
+const MIN_TEXT_ASPECT_RATIO = 2.5;
+
+function describeLeftover(segment: Segment): Leftover {
+  const extent = getExtent(segment);
+  const isLong = extent.end - extent.start > MIN_TEXT_ASPECT_RATIO * extent.textSize;
+  return {
+    ...tagText(segment.text),
+    segment,
+    extent,
+    isIllegible: isLong && measureIllegibility(segment) > MIN_ILLEGIBLE_SHARE,
+  };
+}
+
+function isProminent(leftover: Leftover, { medianTextSize }: SideContext): boolean {
+  const isNameLike =
+    /\p{L}{3}|\p{Lo}\s?\p{Lo}/u.test(leftover.text) &&
+    !/\d{3}/.test(leftover.text) &&
+    measureProse(leftover) < 1 &&
+    !isNotice(leftover);
+  return (isNameLike || leftover.isIllegible) && leftover.extent.textSize >= 0.95 * medianTextSize;
+}
+
+function isNumberLike(leftover: Leftover, label: 'phone' | 'mobile'): boolean {
+  const textBeforeDigits = leftover.text.replace(/[\d+(].*/, '');
+  const digitCount = countMatches(leftover.text, /[\d〇一二三四五六七八九]/g);
+  if (findLabelBefore(textBeforeDigits, ['fax'])) return false;
+  if (findLabelBefore(textBeforeDigits, [label])) return digitCount >= 3;
+  return label === 'phone' && digitCount >= 7 && digitCount > leftover.text.length / 2 && !isNotice(leftover);
+}
+
+/** Returns the unassigned text that resembles a field without a value, largest first. */
+export function findMissedFields(segments: Segment[], drafts: FieldDrafts, context: SideContext): Suspect[] {
+  const nameExtent = drafts.fullName && getExtent(drafts.fullName.segment);
+  const tests: [FieldKey, (leftover: Leftover) => boolean][] = [
+    [
+      'email',
+      (leftover) =>
+        /\S ?@|[^/w]\.\S+\.(?:com?|net|org)\b/.test(leftover.text) ||
+        (startsWithTerm(leftover, 'email') && /\w\.\w/.test(leftover.text)),
+    ],
+    [
+      'website',
+      (leftover) =>
+        !leftover.text.includes('@') &&
+        (/ww|htt|:\/\/|\w\.(?:com?|net|org)\b(?!\/)/i.test(leftover.text) ||
+          (startsWithTerm(leftover, 'website') && /\w\.\w/.test(leftover.text))),
+    ],
+    ['mobile', (leftover) => isNumberLike(leftover, 'mobile')],
+    ['phone', (leftover) => isNumberLike(leftover, 'phone')],
+    ['fullName', (leftover) => isProminent(leftover, context)],
+    ['company', (leftover) => isProminent(leftover, context)],
+    [
+      'title',
+      ({ isIllegible, extent }) => isIllegible && nameExtent !== undefined && getDistance(extent, nameExtent) < 2,
+    ],
+    ['address', (leftover) => leftover.isIllegible || (measureAddressEvidence(leftover) > 0.5 && !isNotice(leftover))],
+  ];
+  const leftovers = segments
+    .flatMap((segment) => splitSegment(segment, /\t/g))
+    .map(describeLeftover)
+    .sort((first, second) => second.extent.textSize - first.extent.textSize);
+  return tests
+    .filter(([fieldKey]) => !drafts[fieldKey])
+    .flatMap(([fieldKey, isSuspect]) => leftovers.filter(isSuspect).map(({ segment }) => ({ fieldKey, segment })));
+}
