@@ -4,6 +4,7 @@ import type { CardLocale } from '../locale';
 import { subtractSegments, type Segment } from '../text/segments';
 import type { Contact } from './contact';
 import { findEmailAddresses, findUrls, isHostedPage } from './internetAddresses';
+import { findLabelAbove } from './labels';
 import { assignPhoneNumbers } from './phoneAssignment';
 import { findPhoneNumbers, PHONE_LABELS } from './phoneNumbers';
 
