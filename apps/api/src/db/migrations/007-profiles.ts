@@ -1,1 +1,49 @@
-export const PROFILE_STATEMENTS: string[] = [];
+import { BLIND_INDEX, createTable, UUID } from './ddl';
+
+export const PROFILE_STATEMENTS = [
+  createTable(
+    'profile_cards',
+    `id ${UUID} PRIMARY KEY,
+     content_encrypted BLOB NOT NULL,
+     slug_encrypted BLOB,
+     slug_index ${BLIND_INDEX} UNIQUE,
+     link_address_encrypted BLOB,
+     link_address_index ${BLIND_INDEX},
+     revision INT NOT NULL,
+     updated_at DATETIME(3) NOT NULL,
+     INDEX (link_address_index),
+     FOREIGN KEY (id) REFERENCES users (id) ON DELETE CASCADE`,
+  ),
+  createTable(
+    'profile_scans',
+    `id ${UUID} PRIMARY KEY,
+     user_id ${UUID} NOT NULL,
+     content_encrypted BLOB NOT NULL,
+     expires_at DATETIME(3) NOT NULL,
+     INDEX (expires_at),
+     FOREIGN KEY (user_id) REFERENCES users (id) ON DELETE CASCADE`,
+  ),
+  createTable(
+    'expert_profiles',
+    `id ${UUID} PRIMARY KEY,
+     content_encrypted BLOB NOT NULL,
+     listed_at DATETIME(3),
+     revision INT NOT NULL,
+     INDEX (listed_at, revision),
+     FOREIGN KEY (id) REFERENCES users (id) ON DELETE CASCADE`,
+  ),
+  createTable(
+    'exchange_requests',
+    `id ${UUID} PRIMARY KEY,
+     requester_id ${UUID} NOT NULL,
+     expert_id ${UUID} NOT NULL,
+     state ENUM('pending', 'accepted', 'declined') NOT NULL,
+     message_encrypted BLOB NOT NULL,
+     created_at DATETIME(3) NOT NULL,
+     answered_at DATETIME(3),
+     UNIQUE (requester_id, expert_id),
+     INDEX (expert_id, created_at),
+     FOREIGN KEY (requester_id) REFERENCES users (id) ON DELETE CASCADE,
+     FOREIGN KEY (expert_id) REFERENCES users (id) ON DELETE CASCADE`,
+  ),
+];

@@ -7,6 +7,7 @@ import { leaveOrganisation } from '../books/organisations';
 import { saveCard } from '../cards/cardWrites';
 import { purgeCards, PURGE_BATCH_SIZE } from '../cards/trash';
 import type { ServiceContext } from '../context';
+import { enqueueUnlinkNotices } from '../linking/linkJobs';
 import { discardMedia } from '../media';
 import type { MemberPrincipal } from './caller';
 import { requirePassword } from './passwordChanges';
@@ -41,6 +42,7 @@ export async function deleteAccount(
     await leaveOrganisation(transaction, userId);
     await deletePersonalBook(transaction, userId);
     await anonymizeContributions(transaction, userId);
+    await enqueueUnlinkNotices(transaction, userId);
     await discardMedia(transaction, { userId });
     await deleteUser(transaction, userId);
     await recordAuditEvent(transaction, { action: 'account.deleted', actorId: userId });

@@ -14,6 +14,7 @@ import {
 import { getUser, type StoredUser } from '../../models/users';
 import { describeMembers } from '../books/memberDirectory';
 import type { ServiceContext } from '../context';
+import { refreshLinkAddress } from '../profiles/profileWrites';
 import { getUserView } from './userView';
 
 export type AddressClaim = Omit<UserEmail, 'isVerified'>;
@@ -40,6 +41,7 @@ function changeAddresses(
     const user = await getUser(transaction, userId, { forUpdate: true });
     await applyChange(transaction, user);
     if (await lacksOrganisationAddress(transaction, user)) throw new ApiError(bookErrors.organisation_requires_email);
+    await refreshLinkAddress(transaction, userId);
     await recordAuditEvent(transaction, { action: 'email.changed', actorId: userId });
   });
 }
