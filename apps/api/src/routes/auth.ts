@@ -5,6 +5,7 @@ import { resendCode, verifyEmail } from '../services/accounts/emailVerification'
 import { requestPasswordReset, resetPassword } from '../services/accounts/passwordChanges';
 import { endAllSessions, endSession, REFRESH_TOKEN_LIFETIME_MS, refreshSession } from '../services/accounts/sessions';
 import { signIn, signUp } from '../services/accounts/signIn';
+import { clearMemberHintCookie, setMemberHintCookie } from './memberHint';
 import { defineMemberRoute, definePublicRoute, getCookieOptions, type HttpExchange } from './route';
 
 const REFRESH_COOKIE_NAME = 'deckle_refresh';
@@ -19,14 +20,21 @@ function readRefreshToken({ request, body }: HttpExchange & { body: { refreshTok
   return usesCookieTransport(request) ? getCookie(request, REFRESH_COOKIE_NAME) : (body.refreshToken ?? '');
 }
 
-function deliverSession({ context, request, response }: HttpExchange, session: Required<Session>): Session {
+function deliverSession(exchange: HttpExchange, session: Required<Session>): Session {
+  const { context, request, response } = exchange;
   if (!usesCookieTransport(request)) return session;
   const { refreshToken, ...body } = session;
   response.cookie(REFRESH_COOKIE_NAME, refreshToken, {
     ...getCookieOptions(context, REFRESH_COOKIE_PATH),
     maxAge: REFRESH_TOKEN_LIFETIME_MS,
   });
+  setMemberHintCookie(exchange, REFRESH_TOKEN_LIFETIME_MS);
   return body;
+}
+
+function clearSessionCookies(exchange: HttpExchange): void {
+  exchange.response.clearCookie(REFRESH_COOKIE_NAME, getCookieOptions(exchange.context, REFRESH_COOKIE_PATH));
+  clearMemberHintCookie(exchange);
 }
 
 export const authRoutes = [
@@ -41,8 +49,7 @@ export const authRoutes = [
   ),
   definePublicRoute(authEndpoints.signOut, async (input) => {
     await endSession(input.context, readRefreshToken(input));
-    if (usesCookieTransport(input.request))
-      input.response.clearCookie(REFRESH_COOKIE_NAME, getCookieOptions(input.context, REFRESH_COOKIE_PATH));
+    if (usesCookieTransport(input.request)) clearSessionCookies(input);
   }),
   defineMemberRoute(authEndpoints.signOutEverywhere, ({ context, userId }) => endAllSessions(context, userId)),
   defineMemberRoute(authEndpoints.verifyEmail, ({ context, userId, body }) => verifyEmail(context, userId, body.code)),

@@ -10,6 +10,7 @@ import type { CookieOptions, Request, Response } from 'express';
 import { ApiError } from '../lib/apiError';
 import { getClientAddress, getCookie, getLanguage } from '../middleware/requestInfo';
 import { parseRequest, type UploadedFile } from '../middleware/requestParsing';
+import { queueUpload } from '../middleware/uploadQueue';
 import type { Caller, MemberPrincipal } from '../services/accounts/caller';
 import { authenticateMember } from '../services/accounts/sessions';
 import type { ServiceContext } from '../services/context';
@@ -43,19 +44,27 @@ type RouteFactory<Access extends AccessLevel, Principal> = <Definition extends E
 function createRouteFactory<Access extends AccessLevel, Principal extends object>(
   authenticate: (exchange: HttpExchange, access: Access) => Promise<Principal>,
 ): RouteFactory<Access, Principal> {
-  return (endpoint, handler) => ({
-    endpoint,
-    async handleRequest(exchange) {
+  return (endpoint, handler) => {
+    async function runHandler(exchange: HttpExchange, principal: Principal): Promise<void> {
       const { request, response } = exchange;
-      const principal = await authenticate(exchange, endpoint.access);
+      // The body of a request that was aborted while it waited would never end.
+      if (request.socket.destroyed) return;
       const caller = { clientAddress: getClientAddress(request), language: getLanguage(request) };
       const input = { ...exchange, ...principal, ...(await parseRequest(endpoint, request, response)), caller };
       const body = await handler(input as Parameters<typeof handler>[0]);
       if (endpoint.contentType) return;
       if (body === undefined) response.status(204).end();
       else response.status(endpoint.status ?? 200).json(body);
-    },
-  });
+    }
+
+    async function handleRequest(exchange: HttpExchange): Promise<void> {
+      const principal = await authenticate(exchange, endpoint.access);
+      if (!endpoint.upload || !('userId' in principal)) return runHandler(exchange, principal);
+      return queueUpload(String(principal.userId), () => runHandler(exchange, principal));
+    }
+
+    return { endpoint, handleRequest };
+  };
 }
 
 export const definePublicRoute = createRouteFactory<'public', object>(async () => ({}));

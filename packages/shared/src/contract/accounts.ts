@@ -113,7 +113,7 @@ export const authEndpoints = {
     path: '/auth/verify-email',
     summary: 'Verify the address that a code was mailed to',
     access: 'member',
-    body: z.object({ code: sixDigitCodeSchema }),
+    body: z.object({ code: codeSchema.regex(/^(\d{6}){1,2}$/, encodeIssueMessage('verificationCode')) }),
     response: userSchema,
   },
   resendCode: {

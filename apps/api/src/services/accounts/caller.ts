@@ -1,7 +1,7 @@
 import type { Language } from '@deckle/shared';
 
 export interface Caller {
-  /** The IPv4 address, or the IPv6 /64 network, that rate limits count by. */
+  /** The IPv4 address, or the IPv6 /56 network, that rate limits count by. */
   clientAddress: string;
   language: Language;
 }

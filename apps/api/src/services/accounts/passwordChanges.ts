@@ -5,6 +5,7 @@ import { ApiError } from '../../lib/apiError';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../lib/time';
 import { generateCode } from '../../lib/tokens';
 import { recordAuditEvent } from '../../models/auditEvents';
+import { deleteEmailVerification } from '../../models/emailVerifications';
 import { enqueueJob, type JobDefinition } from '../../models/jobs';
 import { deletePasswordResets, insertPasswordReset, lockPasswordReset } from '../../models/passwordResets';
 import { deleteUserSessions } from '../../models/sessions';
@@ -16,6 +17,7 @@ import { enqueueMail } from '../mail';
 import { hashPassword, readSalt, verifyPassword } from '../passwords';
 import type { Caller, MemberPrincipal } from './caller';
 import { CODE_LIFETIME_MS, consumeMailQuota } from './emailVerification';
+import { requireUnchangedPassword } from './sessions';
 
 /** Twelve of these make 58 bits, so a reset code needs no per-account attempt limit that a stranger could exhaust. */
 const RESET_CODE_ALPHABET = 'ABCDEFGHJKMNPQRSTVWXYZ23456789';
@@ -52,6 +54,7 @@ async function replacePassword(
 ): Promise<void> {
   await updateUser(transaction, userId, { passwordHash });
   await deletePasswordResets(transaction, userId);
+  await deleteEmailVerification(transaction, userId, 'account');
   await deleteUserSessions(transaction, userId, retainedSessionId);
   await recordAuditEvent(transaction, { action: 'password.changed', actorId: userId });
 }
@@ -61,17 +64,20 @@ export async function changePassword(
   principal: MemberPrincipal,
   { password, newPassword }: { password: string; newPassword: string },
 ): Promise<void> {
+  const { userId, sessionId } = principal;
+  const passwordHash = await requirePassword(context, principal, password);
   // The salt stays, because the unverified accounts of one address share it.
-  const passwordHash = await hashPassword(newPassword, readSalt(await requirePassword(context, principal, password)));
-  await runTransaction(context, (transaction) =>
-    replacePassword(transaction, principal.userId, passwordHash, principal.sessionId),
-  );
+  const newPasswordHash = await hashPassword(newPassword, readSalt(passwordHash));
+  await runTransaction(context, async (transaction) => {
+    await requireUnchangedPassword(transaction, { userId, passwordHash });
+    await replacePassword(transaction, userId, newPasswordHash, sessionId);
+  });
 }
 
 /** A job looks the address up, so neither the response nor its timing depends on whether an account exists. */
 export async function requestPasswordReset(context: ServiceContext, caller: Caller, address: string): Promise<void> {
-  await consumeMailQuota(context, caller, address);
   await context.rateLimiter.consume(RESET_REQUESTS_PER_CLIENT, caller.clientAddress);
+  await consumeMailQuota(context, caller, address);
   await enqueueJob(context, sendResetCodeJob, { address, language: caller.language });
 }
 

@@ -1,4 +1,4 @@
-import { commonErrors, type Session } from '@deckle/shared';
+import { accountErrors, commonErrors, type Session } from '@deckle/shared';
 import { jwtVerify, SignJWT, type JWTVerifyGetKey } from 'jose';
 import { randomUUID, type KeyObject } from 'node:crypto';
 import { runTransaction } from '../../db/store';
@@ -14,6 +14,7 @@ import {
   saveSession,
   type StoredSession,
 } from '../../models/sessions';
+import { getUser } from '../../models/users';
 import type { ServiceContext } from '../context';
 import type { MemberPrincipal } from './caller';
 import { getUserView } from './userView';
@@ -52,8 +53,21 @@ function getSigningKey(context: ServiceContext, keyId: number): KeyObject {
   return key;
 }
 
-export function startSession(context: ServiceContext, userId: string): Promise<Required<Session>> {
+export interface CheckedPassword {
+  userId: string;
+  passwordHash: string;
+}
+
+/** Locks the user, and fails if their password has changed since it was checked outside the transaction. */
+export async function requireUnchangedPassword(transaction: ServiceContext, checked: CheckedPassword): Promise<void> {
+  const { passwordHash } = await getUser(transaction, checked.userId, { forUpdate: true });
+  if (passwordHash !== checked.passwordHash) throw new ApiError(accountErrors.invalid_credentials);
+}
+
+export function startSession(context: ServiceContext, checked: CheckedPassword): Promise<Required<Session>> {
+  const { userId } = checked;
   return runTransaction(context, async (transaction) => {
+    await requireUnchangedPassword(transaction, checked);
     await recordAuditEvent(transaction, { action: 'member.signed_in', actorId: userId });
     return issueTokens(transaction, { id: randomUUID(), userId, generation: 0, rotatedAt: context.getNow() });
   });

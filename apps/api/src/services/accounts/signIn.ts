@@ -12,8 +12,8 @@ import { findUsers, insertUser } from '../../models/users';
 import type { ServiceContext } from '../context';
 import { hashPassword, readSalt } from '../passwords';
 import type { Caller } from './caller';
-import { consumeMailQuota, sendVerificationCode } from './emailVerification';
-import { startSession } from './sessions';
+import { generateVerificationCode, sendVerificationCode } from './emailVerification';
+import { startSession, type CheckedPassword } from './sessions';
 
 // No limit counts by e-mail address alone, since that would let a stranger lock its owner out.
 const FAILURES_PER_ACCOUNT_AND_CLIENT: RateLimit = { name: 'sign_in', maxCount: 10, windowMs: 15 * MINUTE_MS };
@@ -58,10 +58,9 @@ async function matchPassword(
   }
 }
 
-async function verifyCredentials(context: ServiceContext, credentials: Credentials): Promise<string> {
+async function verifyCredentials(context: ServiceContext, credentials: Credentials): Promise<CheckedPassword> {
   const matches = await Promise.all([true, false].map((isVerified) => matchPassword(context, credentials, isVerified)));
-  const userId = matches.find((match) => match.userId)?.userId;
-  if (userId) return userId;
+  for (const { userId, passwordHash } of matches) if (userId) return { userId, passwordHash };
   context.metrics.signInFailures.inc({ audience: 'member' });
   const subjectId = (await findVerifiedEmail(context, credentials.email))?.userId;
   await recordAuditEvent(context, { action: 'member.sign_in_failed', subjectId });
@@ -75,8 +74,8 @@ export function limitSignInFailures<Result>(
   { clientAddress, email }: { clientAddress: string; email: string },
   attempt: () => Promise<Result>,
 ): Promise<Result> {
-  return rateLimiter.limitFailures(accountLimit, `${clientAddress} ${email}`, () =>
-    rateLimiter.limitFailures(FAILURES_PER_CLIENT, clientAddress, attempt),
+  return rateLimiter.limitFailures(FAILURES_PER_CLIENT, clientAddress, () =>
+    rateLimiter.limitFailures(accountLimit, `${clientAddress} ${email}`, attempt),
   );
 }
 
@@ -85,13 +84,13 @@ export async function signIn(
   caller: Caller,
   credentials: Credentials,
 ): Promise<Required<Session>> {
-  const userId = await limitSignInFailures(
+  const checkedPassword = await limitSignInFailures(
     context,
     FAILURES_PER_ACCOUNT_AND_CLIENT,
     { ...caller, ...credentials },
     () => verifyCredentials(context, credentials),
   );
-  return startSession(context, userId);
+  return startSession(context, checkedPassword);
 }
 
 /** Repeating a sign-up before the address is verified returns the same account. */
@@ -104,7 +103,7 @@ export async function signUp(
   const { language } = caller;
   await context.rateLimiter.consume(SIGN_UPS_PER_CLIENT, caller.clientAddress);
   if (await findVerifiedEmail(context, address)) throw new ApiError(accountErrors.email_taken);
-  await consumeMailQuota(context, caller, address);
+  const code = await generateVerificationCode(context, caller, address);
   const { userId: existingUserId, passwordHash } = await matchPassword(context, request, false);
   const userId = existingUserId ?? randomUUID();
   return runTransaction(context, async (transaction) => {
@@ -120,7 +119,7 @@ export async function signUp(
       await replaceUserEmail(transaction, { userId, kind: 'account', address, isVerified: false });
       await insertBook(transaction, { id: userId, adminId: userId });
     }
-    await sendVerificationCode(transaction, language, { userId, kind: 'account', address });
-    return startSession(transaction, userId);
+    await sendVerificationCode(transaction, language, { userId, kind: 'account', address, code });
+    return startSession(transaction, { userId, passwordHash });
   });
 }
