@@ -5,7 +5,7 @@ import { maintenanceJobHandlers } from './maintenanceJobs';
 import { profileJobHandlers } from './profileJobs';
 import { reviewJobHandlers } from './reviewJobs';
 
-/** Every handler but `createRecognitionJobHandler`, which needs an OCR engine. */
+/** Every handler but those of `createRecognitionJobHandlers`, which need an OCR engine. */
 export const JOB_HANDLERS: JobHandler[] = [
   ...mailJobHandlers,
   ...maintenanceJobHandlers,

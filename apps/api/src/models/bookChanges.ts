@@ -1,5 +1,5 @@
+import { sql } from 'kysely';
 import type { Store } from '../db/store';
-import { lockBook } from './books';
 import { findCards } from './cards';
 import type { StoredCard } from './storedCard';
 
@@ -11,20 +11,34 @@ export interface ChangeBatch {
 }
 
 /**
- * Gives each card a new version in its book, for sync and the search cache. The book's row stays locked until the
+ * Gives each card a new version in its book, for sync and the search cache. The books' rows stay locked until the
  * transaction ends, so versions become visible in order.
  */
-export async function recordBookChanges(store: Store, bookId: string, cardIds: string[]): Promise<void> {
-  const book = await lockBook(store, bookId);
+export async function recordBookChanges(store: Store, cards: Pick<StoredCard, 'id' | 'bookId'>[]): Promise<void> {
+  const bookIds = [...new Set(cards.map((card) => card.bookId))];
+  const books = await store.db
+    .selectFrom('books')
+    .select(['id', 'version'])
+    .where('id', 'in', bookIds)
+    .forUpdate()
+    .execute();
   // Following the clock keeps versions above those that devices hold, even after a backup was restored.
-  const baseVersion = Math.max(book?.version ?? 0, store.getNow().getTime());
-  const changes = cardIds.map((cardId, index) => ({ bookId, cardId, version: baseVersion + index + 1 }));
-  await store.db.deleteFrom('bookChanges').where('bookId', '=', bookId).where('cardId', 'in', cardIds).execute();
-  await store.db.insertInto('bookChanges').values(changes).execute();
+  const versions = new Map(books.map(({ id, version }) => [id, Math.max(version, store.getNow().getTime())]));
+  const changes = cards.map(({ id, bookId }) => {
+    const version = (versions.get(bookId) ?? 0) + 1;
+    versions.set(bookId, version);
+    return { bookId, cardId: id, version };
+  });
+  await store.db
+    .insertInto('bookChanges')
+    .values(changes)
+    .onDuplicateKeyUpdate({ version: sql`VALUES(version)` })
+    .execute();
+  const versionCases = [...versions].map(([bookId, version]) => sql`WHEN ${bookId} THEN ${version}`);
   await store.db
     .updateTable('books')
-    .set({ version: baseVersion + cardIds.length })
-    .where('id', '=', bookId)
+    .set({ version: sql`CASE id ${sql.join(versionCases, sql` `)} END` })
+    .where('id', 'in', bookIds)
     .execute();
 }
 

@@ -68,8 +68,11 @@ export async function insertCardRows(store: Store, cards: StoredCard[]): Promise
     .execute();
 }
 
-export async function updateCardRow(store: Store, card: StoredCard): Promise<void> {
-  await store.db.updateTable('cards').set(encodeCard(store, card)).where('id', '=', card.id).execute();
+/** Rewrites existing, locked cards in one statement. */
+export async function updateCardRows(store: Store, cards: StoredCard[]): Promise<void> {
+  const rows = cards.map((card) => encodeCard(store, card));
+  const assignments = Object.keys(rows[0] ?? {}).map((column) => [column, sql`VALUES(${sql.ref(column)})`]);
+  await store.db.insertInto('cards').values(rows).onDuplicateKeyUpdate(Object.fromEntries(assignments)).execute();
 }
 
 export async function deleteCardRows(store: Store, cardIds: string[]): Promise<void> {

@@ -12,6 +12,8 @@ export interface CardDocument extends CardContent {
   uploadDigests: Partial<Record<CardSide, string>>;
   /** The idempotency keys of the latest edits. */
   appliedEditIds: string[];
+  /** The profile values last received through a link. */
+  linkedFields?: CardFields;
 }
 
 export interface StoredCard extends CardDocument {

@@ -64,7 +64,7 @@ export function createMemo(
       const now = context.getNow();
       memo = { id, cardId, text, authorId: userId, privateUserId: null, createdAt: now, updatedAt: now };
       await insertMemos(transaction, [memo]);
-      await recordBookChanges(transaction, card.bookId, [cardId]);
+      await recordBookChanges(transaction, [card]);
     }
     return createMemoView(memo, await findUsers(transaction, [userId]));
   });
@@ -81,7 +81,7 @@ async function beginMemoChange(
   const card = memo && (await findCard(transaction, memo.cardId, { forUpdate: true }));
   if (!memo || !card) throw new ApiError(cardErrors.memo_not_found);
   await requireAccess(transaction, userId, { type: 'memo', action, memo, card });
-  await recordBookChanges(transaction, card.bookId, [card.id]);
+  await recordBookChanges(transaction, [card]);
   return memo;
 }
 

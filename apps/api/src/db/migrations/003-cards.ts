@@ -25,8 +25,8 @@ export const CARD_STATEMENTS = [
     `book_id ${UUID} NOT NULL,
      card_id ${UUID} NOT NULL,
      version BIGINT NOT NULL,
-     PRIMARY KEY (book_id, version),
-     UNIQUE (card_id, book_id),
+     PRIMARY KEY (book_id, card_id),
+     INDEX (book_id, version),
      FOREIGN KEY (book_id) REFERENCES books (id) ON DELETE CASCADE`,
   ),
   createTable(

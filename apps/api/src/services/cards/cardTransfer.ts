@@ -61,7 +61,7 @@ async function stageCopy(
       Array.isArray(path) ? path.map(mapPath) : path && mapPath(path),
     ]),
   ) as CardImages;
-  const content = { fields, fieldStates, unassignedText, history };
+  const content = { fields, fieldStates, unassignedText, history, linkedFields: source.linkedFields };
   return buildCard(context.getNow(), {
     ...content,
     id,

@@ -3,27 +3,30 @@ import {
   insertCardRows,
   lockCardIds,
   moveCardRowsToPersonalBook,
-  updateCardRow,
+  updateCardRows,
   type CardIdFilter,
 } from '../../models/cards';
 import type { StoredCard } from '../../models/storedCard';
 import type { ServiceContext } from '../context';
+import { applyLinks } from '../linking/applyLinks';
 
-// Every write of a card goes through this module, inside a transaction.
+// Every write of a card goes through this module, inside a transaction. Each function records the change, which locks
+// the book, before it writes the card. The other order deadlocks on the shared lock of the foreign key check.
+
+const RETURN_BATCH_SIZE = 1000;
 
 /** Inserts new cards into the book `bookId`, and returns them as stored. */
 export async function insertCards(
   transaction: ServiceContext,
   bookId: string,
-  cards: StoredCard[],
+  newCards: StoredCard[],
 ): Promise<StoredCard[]> {
-  if (cards.length === 0) return [];
-  // Locking the book first avoids a deadlock with the shared lock that the foreign key check takes.
-  await recordBookChanges(
+  if (newCards.length === 0) return [];
+  const cards = await applyLinks(
     transaction,
-    bookId,
-    cards.map((card) => card.id),
+    newCards.map((card) => ({ next: { ...card, bookId } })),
   );
+  await recordBookChanges(transaction, cards);
   await insertCardRows(transaction, cards);
   return cards;
 }
@@ -33,27 +36,42 @@ export async function insertCard(transaction: ServiceContext, card: StoredCard):
   return storedCard;
 }
 
-/** Replaces `previous`, which the caller has locked, with `next`, and returns the card as stored. */
+/** Replaces each `previous`, which the caller has locked, with `next`, and returns the cards as stored. */
+export async function saveCards(
+  transaction: ServiceContext,
+  writes: { previous: StoredCard; next: StoredCard }[],
+): Promise<StoredCard[]> {
+  if (writes.length === 0) return [];
+  const updatedAt = transaction.getNow();
+  const revisedWrites = writes.map(({ previous, next }) => ({
+    previous,
+    next: { ...next, revision: previous.revision + 1, updatedAt },
+  }));
+  const cards = await applyLinks(transaction, revisedWrites);
+  const movedCards = writes.flatMap(({ previous, next }) => (previous.bookId === next.bookId ? [] : previous));
+  await recordBookChanges(transaction, [...movedCards, ...cards]);
+  await updateCardRows(transaction, cards);
+  return cards;
+}
+
 export async function saveCard(
   transaction: ServiceContext,
   previous: StoredCard,
   next: StoredCard,
 ): Promise<StoredCard> {
-  const card = { ...next, revision: previous.revision + 1, updatedAt: transaction.getNow() };
-  for (const bookId of new Set([previous.bookId, card.bookId].sort()))
-    await recordBookChanges(transaction, bookId, [card.id]);
-  await updateCardRow(transaction, card);
-  return card;
+  const [storedCard = next] = await saveCards(transaction, [{ previous, next }]);
+  return storedCard;
 }
-
-const RETURN_BATCH_SIZE = 1000;
 
 /** Moves every card that `filter` matches to the personal book of `userId`, with its content unchanged. */
 export async function returnCards(transaction: ServiceContext, filter: CardIdFilter, userId: string): Promise<void> {
   for (;;) {
     const cardIds = await lockCardIds(transaction, filter, RETURN_BATCH_SIZE);
     if (cardIds.length === 0) return;
-    await recordBookChanges(transaction, userId, cardIds);
+    await recordBookChanges(
+      transaction,
+      cardIds.map((id) => ({ id, bookId: userId })),
+    );
     await moveCardRowsToPersonalBook(transaction, cardIds, userId);
   }
 }
