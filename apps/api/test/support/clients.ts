@@ -14,7 +14,7 @@ export function createEmailAddress(domain = 'acme.example') {
 /** Returns a supertest agent with its own cookie jar and, for rate limits, its own forwarded address. */
 export function createClient(server) {
   const network = randomBytes(4).toString('hex').replace(/^.{4}/, '$&:');
-  return supertest.agent(server.url).set('X-Forwarded-For', `2001:db8:${network}::1`);
+  return supertest.agent(server.url, { ca: server.ca }).set('X-Forwarded-For', `2001:db8:${network}::1`);
 }
 
 /** Polls until `getValue` returns a truthy value, and returns it. */
@@ -86,4 +86,13 @@ export async function createStaff(server, options) {
     .send({ ...login, totpCode: generateTotpCode(server, login) })
     .expect(200);
   return { ...login, api };
+}
+
+/** Replaces a member's access token, which expires when a test advances the clock. */
+export async function renewAccessToken(member) {
+  const { body } = await member.api
+    .post('/auth/signin')
+    .send({ email: member.email, password: member.password })
+    .expect(200);
+  member.api.set('Authorization', `Bearer ${body.accessToken}`);
 }

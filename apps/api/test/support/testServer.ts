@@ -2,7 +2,7 @@ import { after } from 'node:test';
 import { startTemporaryServer } from '../../../../dev/temporaryServer';
 import { JOB_HANDLERS } from '../../src/jobs';
 import { runNextJob, schedulePeriodicJobs, startJobRunner } from '../../src/jobs/jobRunner';
-import { createRecognitionJobHandler } from '../../src/jobs/recognitionJobs';
+import { createRecognitionJobHandlers } from '../../src/jobs/recognitionJobs';
 import { createLogger } from '../../src/lib/logger';
 import { QUEUE_NAMES } from '../../src/models/jobs';
 import { createFakeOcrEngine } from './fakeOcrEngine';
@@ -29,7 +29,7 @@ export async function startTestServer({
     { logger, getNow: () => new Date(Date.now() + clockOffsetMs), ...dependencies },
     httpOptions,
   );
-  const handlers = [...JOB_HANDLERS, createRecognitionJobHandler(engine)];
+  const handlers = [...JOB_HANDLERS, ...createRecognitionJobHandlers(engine)];
   await schedulePeriodicJobs(server.context, handlers);
   const worker = hasWorker ? await startJobRunner(server.context, handlers) : undefined;
   after(async () => {
