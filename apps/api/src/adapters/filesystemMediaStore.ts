@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { access, constants, mkdir, opendir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import type { MediaStore } from './mediaStore';
 
@@ -20,11 +20,12 @@ export async function createFilesystemMediaStore(directory: string): Promise<Med
     },
     getObject: (path) => readFile(resolveFile(path)).catch(ignoreMissingFile),
     deleteObject: (path) => rm(resolveFile(path), { force: true }),
-    async *listObjects() {
-      for await (const { name } of await opendir(directory)) {
-        const stats = await stat(join(directory, name)).catch(ignoreMissingFile);
-        if (stats && !name.endsWith(TEMPORARY_SUFFIX))
-          yield { path: decodeURIComponent(name), modifiedAt: stats.mtime };
+    async *listObjects(prefix = '') {
+      const fileNames = (await readdir(directory)).filter((name) => !name.endsWith(TEMPORARY_SUFFIX));
+      const paths = fileNames.map(decodeURIComponent).filter((path) => path.startsWith(prefix));
+      for (const path of paths.sort()) {
+        const stats = await stat(resolveFile(path)).catch(ignoreMissingFile);
+        if (stats) yield { path, modifiedAt: stats.mtime };
       }
     },
     checkHealth: () => access(directory, constants.W_OK),

@@ -16,6 +16,11 @@ export interface Mailer {
   sendMail(message: MailMessage): Promise<void>;
 }
 
+export interface SmtpMailer extends Mailer {
+  /** Connects, negotiates TLS and authenticates, and sends nothing. */
+  checkHealth(): Promise<void>;
+}
+
 export interface SmtpOptions {
   host: string;
   port: number;
@@ -27,7 +32,7 @@ export interface SmtpOptions {
 
 const TIMEOUT_MS = 15 * SECOND_MS;
 
-export function createSmtpMailer(options: SmtpOptions, from: string): Mailer {
+export function createSmtpMailer(options: SmtpOptions, from: string): SmtpMailer {
   const transport = createTransport({
     ...options,
     connectionTimeout: TIMEOUT_MS,
@@ -39,6 +44,9 @@ export function createSmtpMailer(options: SmtpOptions, from: string): Mailer {
   return {
     async sendMail(message) {
       await transport.sendMail({ ...message, from, to: { name: '', address: message.to } });
+    },
+    async checkHealth() {
+      await transport.verify();
     },
   };
 }

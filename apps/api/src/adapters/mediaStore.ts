@@ -11,7 +11,8 @@ export interface MediaStore {
   getObject(path: string): Promise<Buffer | undefined>;
   /** Succeeds if there is no object at `path`. */
   deleteObject(path: string): Promise<void>;
-  listObjects(): AsyncIterable<StoredObject>;
+  /** Lists the objects whose path starts with `prefix`, in ascending order of path. */
+  listObjects(prefix?: string): AsyncIterable<StoredObject>;
   /** Rejects if the store cannot be reached. */
   checkHealth(): Promise<void>;
 }

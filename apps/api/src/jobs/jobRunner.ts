@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import { MINUTE_MS, SECOND_MS } from '../lib/time';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../lib/time';
 import {
   deleteJob,
   enqueueJob,
@@ -20,17 +20,24 @@ const MAX_RETRY_DELAY_MS = 5 * MINUTE_MS;
 /** With the backoff below, a job outlasts an outage of about twelve hours. */
 const MAX_ATTEMPT_COUNT = 150;
 const MAX_CRASH_COUNT = 3;
+const JOB_TIMEOUTS_MS: Record<QueueName, number> = {
+  default: 15 * MINUTE_MS,
+  recognition: 5 * MINUTE_MS,
+  bulk: 12 * HOUR_MS,
+};
+
+type JobOutcome = 'completed' | 'exhausted';
+/** Wraps the execution of a job, whose lease is renewed meanwhile. */
+type JobSupervisor = (job: LeasedJob, execute: () => Promise<JobOutcome>) => Promise<JobOutcome>;
 
 export interface JobRunner {
+  /** Whether a job has exceeded its queue's timeout. It cannot be cancelled, so the process should be killed. */
+  hasTimedOutJob(): boolean;
   /** Resolves when the jobs in progress have ended. */
   stop(): Promise<void>;
 }
 
-async function executeJob(
-  context: ServiceContext,
-  handlers: JobHandler[],
-  job: LeasedJob,
-): Promise<'completed' | 'exhausted'> {
+async function executeJob(context: ServiceContext, handlers: JobHandler[], job: LeasedJob): Promise<JobOutcome> {
   const handler = handlers.find(({ type }) => type === job.type);
   if (!handler) throw new Error(`No handler is registered for job type ${job.type}`);
   const isExhausted = job.attemptCount > MAX_ATTEMPT_COUNT || job.crashCount >= MAX_CRASH_COUNT;
@@ -42,7 +49,12 @@ async function executeJob(
 }
 
 /** Runs one due job of `queue`, and returns false if there was none. */
-export async function runNextJob(context: ServiceContext, handlers: JobHandler[], queue: QueueName): Promise<boolean> {
+export async function runNextJob(
+  context: ServiceContext,
+  handlers: JobHandler[],
+  queue: QueueName,
+  superviseJob: JobSupervisor = (_job, execute) => execute(),
+): Promise<boolean> {
   const job = await leaseNextJob(context, queue, JOB_LEASE_MS);
   if (!job) return false;
   const logProperties = { jobId: job.id, jobType: job.type, attemptCount: job.attemptCount };
@@ -53,7 +65,7 @@ export async function runNextJob(context: ServiceContext, handlers: JobHandler[]
   }, HEARTBEAT_INTERVAL_MS);
   const stopTimer = context.metrics.jobDuration.startTimer({ type: job.type });
   try {
-    stopTimer({ outcome: await executeJob(context, handlers, job) });
+    stopTimer({ outcome: await superviseJob(job, () => executeJob(context, handlers, job)) });
   } catch (error) {
     stopTimer({ outcome: 'failed' });
     reportError(context, error, 'Job failed', logProperties);
@@ -73,12 +85,25 @@ export async function schedulePeriodicJobs(context: ServiceContext, handlers: Jo
 /** Consumes each queue that `handlers` name, one job at a time per queue. */
 export async function startJobRunner(context: ServiceContext, handlers: JobHandler[]): Promise<JobRunner> {
   await schedulePeriodicJobs(context, handlers);
+  const deadlines = new Map<QueueName, number>();
+  let previousCrashRetry: Promise<unknown> = Promise.resolve();
   let isStopping = false;
 
   async function consumeQueue(queue: QueueName): Promise<void> {
+    const superviseJob: JobSupervisor = (job, execute) => {
+      const executeWithDeadline = (): Promise<JobOutcome> => {
+        deadlines.set(queue, context.getNow().getTime() + JOB_TIMEOUTS_MS[queue]);
+        return execute().finally(() => deadlines.delete(queue));
+      };
+      if (job.crashCount === 0) return executeWithDeadline();
+      // A crash counts against every job in progress. Their retries take turns, so only its cause crashes again.
+      const outcome = previousCrashRetry.then(executeWithDeadline, executeWithDeadline);
+      previousCrashRetry = outcome;
+      return outcome;
+    };
     while (!isStopping) {
       try {
-        if (!(await runNextJob(context, handlers, queue))) await setTimeout(POLL_INTERVAL_MS);
+        if (!(await runNextJob(context, handlers, queue, superviseJob))) await setTimeout(POLL_INTERVAL_MS);
       } catch (error) {
         reportError(context, error, 'The job queue is unreachable', { queue });
         await setTimeout(SECOND_MS);
@@ -88,6 +113,7 @@ export async function startJobRunner(context: ServiceContext, handlers: JobHandl
 
   const consumers = [...new Set(handlers.map((handler) => handler.queue))].map(consumeQueue);
   return {
+    hasTimedOutJob: () => Math.min(...deadlines.values()) < context.getNow().getTime(),
     async stop() {
       isStopping = true;
       await Promise.all(consumers);

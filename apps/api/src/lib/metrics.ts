@@ -1,4 +1,4 @@
-import { Counter, Histogram, Registry } from 'prom-client';
+import { Counter, Gauge, Histogram, Registry } from 'prom-client';
 
 export interface Metrics {
   registry: Registry;
@@ -6,12 +6,13 @@ export interface Metrics {
   jobDuration: Histogram<'type' | 'outcome'>;
   signInFailures: Counter<'audience'>;
   decryptionFailures: Counter;
+  certificateExpiry: Gauge<'certificate'>;
 }
 
 export function createMetrics(): Metrics {
   const registry = new Registry();
   const registers = [registry];
-  return {
+  const metrics: Metrics = {
     registry,
     requestDuration: new Histogram({
       name: 'deckle_http_request_duration_seconds',
@@ -36,5 +37,14 @@ export function createMetrics(): Metrics {
       help: 'Ciphertexts that were altered, misplaced or written with an unknown key.',
       registers,
     }),
+    certificateExpiry: new Gauge({
+      name: 'deckle_certificate_expiry_timestamp_seconds',
+      help: "When the process's own (internal) or the site's (public) TLS certificate expires.",
+      labelNames: ['certificate'],
+      registers,
+    }),
   };
+  // Prometheus sees no increase in a series whose first sample is already above zero.
+  for (const audience of ['member', 'staff']) metrics.signInFailures.inc({ audience }, 0);
+  return metrics;
 }

@@ -9,18 +9,9 @@ import type { ErrorRequestHandler } from 'express';
 import { NoResultError } from 'kysely';
 import { hasErrorCode } from '../db/store';
 import { ApiError } from '../lib/apiError';
+import { isOutageError } from '../lib/outage';
 import { reportError, type ServiceContext } from '../services/context';
 import { getLanguage } from './requestInfo';
-
-const OUTAGE_CODES = [
-  'ECONNREFUSED',
-  'ECONNRESET',
-  'EPIPE',
-  'ETIMEDOUT',
-  'ENOTFOUND',
-  'PROTOCOL_CONNECTION_LOST',
-  'ER_SERVER_SHUTDOWN',
-];
 
 /** Maps the errors that Express raises for a bad request, and those of a row that was deleted concurrently. */
 function findClientError(error: unknown): ErrorDefinition | undefined {
@@ -47,7 +38,7 @@ export function createErrorHandler(context: ServiceContext): ErrorRequestHandler
     const clientError = findClientError(error);
     if (clientError) return new ApiError(clientError);
     reportError(context, error, 'Request failed');
-    return new ApiError(hasErrorCode(error, ...OUTAGE_CODES) ? commonErrors.unavailable : commonErrors.internal_error);
+    return new ApiError(isOutageError(error) ? commonErrors.unavailable : commonErrors.internal_error);
   }
 
   return (error, request, response, _next) => {

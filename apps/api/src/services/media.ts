@@ -1,5 +1,6 @@
 import { randomBytes, randomUUID } from 'node:crypto';
 import { decryptBytes, encryptBytes, KEY_LENGTH } from '../adapters/cipher';
+import { isBackupRunning } from '../db/backupLock';
 import { addMilliseconds, HOUR_MS } from '../lib/time';
 import { enqueueJob, type JobDefinition } from '../models/jobs';
 import {
@@ -40,7 +41,7 @@ export async function stageMedia(context: ServiceContext, bytes: Buffer, media: 
 }
 
 export async function readMediaObject(
-  context: ServiceContext,
+  context: Pick<ServiceContext, 'mediaStore'>,
   media: Pick<MediaObject, 'path' | 'dataKey'>,
 ): Promise<Buffer> {
   const ciphertext = await context.mediaStore.getObject(media.path);
@@ -63,7 +64,8 @@ export async function discardMedia(context: ServiceContext, filter: MediaFilter)
 export async function deleteExpiredMedia(context: ServiceContext): Promise<void> {
   for (;;) {
     const paths = await listExpiredMediaPaths(context, DELETION_BATCH_SIZE);
-    if (paths.length === 0) return;
+    // A running backup may still have to copy these objects. One that starts after this check sees them as expired.
+    if (paths.length === 0 || (await isBackupRunning(context.db))) return;
     await Promise.all(paths.map((path) => context.mediaStore.deleteObject(path)));
     await deleteMediaObjects(context, paths);
   }

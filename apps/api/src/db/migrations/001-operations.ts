@@ -1,4 +1,4 @@
-import { createTable, UUID } from './ddl';
+import { BLIND_INDEX, createTable, UUID } from './ddl';
 
 export const OPERATIONS_STATEMENTS = [
   createTable(
@@ -41,6 +41,13 @@ export const OPERATIONS_STATEMENTS = [
      actor_id ${UUID},
      subject_id ${UUID},
      book_id ${UUID},
-     INDEX (occurred_at)`,
+     INDEX (occurred_at),
+     INDEX (action, occurred_at)`,
+  ),
+  createTable(
+    'encryption_keys',
+    `id SMALLINT UNSIGNED PRIMARY KEY,
+     check_value ${BLIND_INDEX} NOT NULL,
+     last_active_at DATETIME(3) NOT NULL`,
   ),
 ];

@@ -37,4 +37,12 @@ export interface OperationsTables {
     subjectId: string | null;
     bookId: string | null;
   };
+  /** The master keys that rows may be encrypted with. It holds no secret. */
+  encryptionKeys: {
+    id: number;
+    /** An HMAC of a constant, which tells two secrets with the same ID apart. */
+    checkValue: Buffer;
+    /** When a running process last reported this key as its active key. */
+    lastActiveAt: Date;
+  };
 }

@@ -1,0 +1,39 @@
+import { DEFAULT_MIGRATION_TABLE, sql, type Kysely } from 'kysely';
+import { listTables } from './introspection';
+import { hasErrorCode } from './store';
+import type { Tables } from './tables';
+
+// Privileges keep the audit log append-only. A trigger would not: TRUNCATE bypasses it, and creating one needs SUPER
+// while the binary log is on.
+
+const SCHEMA_CHANGING_GRANT = /^GRANT [^`]*\b(ALL PRIVILEGES|ALTER|DROP|TRIGGER)\b[^`]* ON /;
+
+/** Lets `user` read and write every table, but only read and append to the audit log. */
+export async function grantRuntimePrivileges(db: Kysely<Tables>, user: string): Promise<void> {
+  const grantPrivileges = (privileges: string, table: string): Promise<unknown> =>
+    sql`GRANT ${sql.raw(privileges)} ON ${sql.table(table)} TO ${user}@'%'`.execute(db);
+  for (const { name } of await listTables(db)) {
+    await grantPrivileges(name === 'audit_events' ? 'SELECT, INSERT' : 'SELECT, INSERT, UPDATE, DELETE', name);
+  }
+  await grantPrivileges('SELECT', DEFAULT_MIGRATION_TABLE);
+}
+
+async function isStatementAllowed(db: Kysely<Tables>, statement: string): Promise<boolean> {
+  try {
+    await sql.raw(statement).execute(db);
+    return true;
+  } catch (error) {
+    if (hasErrorCode(error, 'ER_TABLEACCESS_DENIED_ERROR')) return false;
+    throw error;
+  }
+}
+
+/** Whether the connected account can change or remove an audit event. The probes match no row. */
+export async function canAlterAuditLog(db: Kysely<Tables>): Promise<boolean> {
+  const { rows: grants } = await sql<object>`SHOW GRANTS`.execute(db);
+  return (
+    grants.flatMap(Object.values).some((grant) => SCHEMA_CHANGING_GRANT.test(grant)) ||
+    (await isStatementAllowed(db, 'UPDATE audit_events SET action = action WHERE FALSE')) ||
+    (await isStatementAllowed(db, 'DELETE FROM audit_events WHERE FALSE'))
+  );
+}
