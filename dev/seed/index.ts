@@ -3,6 +3,7 @@ import type { ServiceContext } from '../../apps/api/src/services/context';
 import logins from '../logins.json';
 import { seedMembers, seedStaff } from './accounts';
 import { seedCards } from './cards';
+import { seedProfiles } from './profiles';
 
 /** Fills a new database. One that was seeded before is left as it is. */
 export async function seedDatabase(context: ServiceContext): Promise<void> {
@@ -10,5 +11,6 @@ export async function seedDatabase(context: ServiceContext): Promise<void> {
   console.log('Seeding the development database…');
   await seedStaff(context);
   const members = await seedMembers(context);
+  await seedProfiles(context, members);
   await seedCards(context, members);
 }

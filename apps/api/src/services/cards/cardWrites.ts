@@ -9,6 +9,7 @@ import {
 import type { StoredCard } from '../../models/storedCard';
 import type { ServiceContext } from '../context';
 import { applyLinks } from '../linking/applyLinks';
+import { deleteObsoleteTasks } from '../review/taskCleanup';
 
 // Every write of a card goes through this module, inside a transaction. Each function records the change, which locks
 // the book, before it writes the card. The other order deadlocks on the shared lock of the foreign key check.
@@ -48,6 +49,9 @@ export async function saveCards(
     next: { ...next, revision: previous.revision + 1, updatedAt },
   }));
   const cards = await applyLinks(transaction, revisedWrites);
+  for (const [index, { previous, next }] of writes.entries()) {
+    await deleteObsoleteTasks(transaction, previous, cards[index] ?? next);
+  }
   const movedCards = writes.flatMap(({ previous, next }) => (previous.bookId === next.bookId ? [] : previous));
   await recordBookChanges(transaction, [...movedCards, ...cards]);
   await updateCardRows(transaction, cards);
