@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getErrorMessage } from '../i18n/errorMessage';
+import { getErrorMessage } from '../api/errors';
 import { radius, spacing, useTheme } from '../theme';
 import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';

@@ -1,6 +1,6 @@
-import { onlineManager } from '@tanstack/react-query';
-import { useSyncExternalStore, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '../hooks/useSyncStatus';
 import { createStyles } from '../theme';
 import { Icon } from './Icon';
 import { Row } from './Stack';
@@ -9,7 +9,7 @@ import { Text } from './Text';
 export function OfflineNotice(): ReactNode {
   const { t } = useTranslation();
   const styles = useStyles();
-  const isOnline = useSyncExternalStore(onlineManager.subscribe, () => onlineManager.isOnline());
+  const isOnline = useIsOnline();
   if (isOnline) return null;
   return (
     <Row gap="sm" role="status" style={styles.notice}>

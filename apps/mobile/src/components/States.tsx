@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { getErrorMessage } from '../i18n/errorMessage';
+import { clientErrors, createApiError, getErrorMessage, isNetworkError } from '../api/errors';
 import { spacing, useTheme } from '../theme';
 import { Avatar } from './Avatar';
 import { Button, type ButtonProps } from './Button';
@@ -64,17 +64,12 @@ export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => 
   const { t } = useTranslation();
   return (
     <EmptyState
-      icon="warning-outline"
-      title={t('loadFailed')}
+      icon={isNetworkError(error) ? 'cloud-offline-outline' : 'warning-outline'}
+      title={t(isNetworkError(error) ? 'needsConnection' : 'loadFailed')}
       message={getErrorMessage(error)}
       action={{ label: t('actions.retry'), onPress: onRetry }}
     />
   );
-}
-
-export function OfflineState(): ReactElement {
-  const { t } = useTranslation();
-  return <EmptyState icon="cloud-offline-outline" title={t('offlineTitle')} message={t('offlineMessage')} />;
 }
 
 interface QueryViewProps<Data> {
@@ -82,11 +77,11 @@ interface QueryViewProps<Data> {
   children: (data: Data) => ReactNode;
 }
 
-/** Renders `children` once `query` has data, and its offline, error or loading state until then. */
+/** Renders `children` once `query` has data, and its error or loading state until then. */
 export function QueryView<Data>({ query, children }: QueryViewProps<Data>): ReactNode {
   if (query.data !== undefined) return children(query.data);
-  if (query.isPaused) return <OfflineState />;
-  if (query.error) return <ErrorState error={query.error} onRetry={() => query.refetch()} />;
+  const error = query.isPaused ? createApiError(clientErrors.network) : query.error;
+  if (error) return <ErrorState error={error} onRetry={() => query.refetch()} />;
   return <LoadingState />;
 }
 

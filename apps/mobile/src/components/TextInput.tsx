@@ -26,6 +26,8 @@ export interface TextInputProps extends Omit<NativeTextInputProps, 'style'> {
   kind?: keyof typeof INPUT_KINDS;
   hint?: string;
   errorMessage?: string;
+  /** Makes the return key a "next" key that keeps the keyboard open. */
+  onNext?: () => void;
   ref?: Ref<NativeTextInput>;
 }
 
@@ -37,6 +39,7 @@ export function TextInput({
   errorMessage,
   onFocus,
   onBlur,
+  onNext,
   ref,
   ...props
 }: TextInputProps): ReactElement {
@@ -59,6 +62,7 @@ export function TextInput({
         <InputField
           autoComplete="off"
           {...INPUT_KINDS[kind]}
+          {...(onNext && { enterKeyHint: 'next', submitBehavior: 'submit', onSubmitEditing: onNext })}
           {...props}
           // gluestack declares the ref as the input's props, although it forwards the input itself.
           ref={ref as Ref<never>}

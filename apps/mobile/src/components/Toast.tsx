@@ -1,7 +1,7 @@
 import { createContext, use, useEffect, useMemo, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { AccessibilityInfo, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { getErrorMessage } from '../i18n/errorMessage';
+import { getErrorMessage } from '../api/errors';
 import { createStyles, useIsDesktop } from '../theme';
 import type { Action } from './Button';
 import { Icon } from './Icon';

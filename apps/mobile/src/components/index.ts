@@ -15,6 +15,7 @@ export * from './ListRow';
 export * from './OfflineNotice';
 export * from './Overlay';
 export * from './ProgressBar';
+export * from './PromptDialog';
 export * from './QuickActions';
 export * from './Screen';
 export * from './SearchBar';

@@ -44,6 +44,10 @@ export function formatDate(isoTimestamp: string): string {
   return new Date(isoTimestamp).toLocaleDateString(getLocaleTag(), { year: 'numeric', month: 'short', day: 'numeric' });
 }
 
+export function formatMonth(isoTimestamp: string): string {
+  return new Date(isoTimestamp).toLocaleDateString(getLocaleTag(), { year: 'numeric', month: 'long' });
+}
+
 /** Keeps the device's regional conventions where its language is the app's language. */
 function getLocaleTag(): string {
   return getLocales().find((locale) => locale.languageCode === getLanguage())?.languageTag ?? getLanguage();

@@ -1,5 +1,7 @@
 html {
   -webkit-font-smoothing: antialiased;
+  /* Each Inter weight is its own family. `font-weight` selects only the weight of the Japanese fallback. */
+  font-synthesis: none;
 }
 
 /* This amber has a contrast of 3 against the app bar and against the surfaces of both themes. */

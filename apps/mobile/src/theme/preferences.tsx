@@ -1,4 +1,4 @@
-import { LANGUAGES } from '@deckle/shared';
+import { LANGUAGES, PERSONAL_BOOK_ID } from '@deckle/shared';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createContext, use, useEffect, useMemo, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { z } from 'zod';
@@ -13,6 +13,8 @@ const preferencesSchema = z.object({
   appearance: z.enum(APPEARANCE_OPTIONS).catch('system'),
   language: z.enum(LANGUAGE_OPTIONS).catch('system'),
   sortOrder: z.enum(SORT_ORDERS).catch('newest'),
+  selectedBookId: z.string().catch(PERSONAL_BOOK_ID),
+  areShortcutsEnabled: z.boolean().catch(true),
 });
 
 type Preferences = z.infer<typeof preferencesSchema>;

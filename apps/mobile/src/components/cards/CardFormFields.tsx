@@ -9,20 +9,23 @@ import type { TextInputProps } from '../TextInput';
 
 export type CardFormValues = Record<FieldKey, string>;
 
-const FORM_FIELDS: ({ name: FieldKey } & Pick<TextInputProps, 'kind' | 'multiline' | 'placeholder'>)[] = [
-  { name: 'fullName', kind: 'name' },
-  { name: 'company', kind: 'name' },
-  { name: 'department', kind: 'name' },
-  { name: 'title', kind: 'name' },
-  { name: 'email', kind: 'email' },
-  { name: 'phone', kind: 'phone' },
-  { name: 'mobile', kind: 'phone' },
-  { name: 'fax', kind: 'phone' },
-  { name: 'website', kind: 'url', placeholder: 'https://' },
-  { name: 'address', multiline: true },
-  { name: 'nameReading', kind: 'name' },
-  { name: 'companyReading', kind: 'name' },
-];
+/** The keypad and shape of each field's input, in the order of the form. */
+export const FIELD_INPUTS: Record<FieldKey, Pick<TextInputProps, 'kind' | 'multiline' | 'placeholder'>> = {
+  fullName: { kind: 'name' },
+  company: { kind: 'name' },
+  department: { kind: 'name' },
+  title: { kind: 'name' },
+  email: { kind: 'email' },
+  phone: { kind: 'phone' },
+  mobile: { kind: 'phone' },
+  fax: { kind: 'phone' },
+  website: { kind: 'url', placeholder: 'https://' },
+  address: { multiline: true },
+  nameReading: { kind: 'name' },
+  companyReading: { kind: 'name' },
+};
+
+const FORM_FIELD_KEYS = Object.keys(FIELD_INPUTS) as FieldKey[];
 
 /** Returns a validated form over `fields`. When `fields` changes, inputs that the user has not edited follow it. */
 export function useCardForm(fields: CardFields = {}): UseFormReturn<CardFormValues> {
@@ -43,21 +46,18 @@ export function CardFormFields({ form, hints, onFocusField }: CardFormFieldsProp
   const { t } = useTranslation();
   return (
     <Column gap="lg">
-      {FORM_FIELDS.map((field, index) => {
-        const nextField = field.multiline ? undefined : FORM_FIELDS[index + 1];
+      {FORM_FIELD_KEYS.map((fieldKey, index) => {
+        const nextFieldKey = FIELD_INPUTS[fieldKey].multiline ? undefined : FORM_FIELD_KEYS[index + 1];
         return (
           <TextField
-            key={field.name}
+            key={fieldKey}
             control={form.control}
-            label={t(`fields.${field.name}`)}
-            hint={hints?.[field.name]}
-            onFocus={() => onFocusField?.(field.name)}
-            {...field}
-            {...(nextField && {
-              enterKeyHint: 'next',
-              submitBehavior: 'submit',
-              onSubmitEditing: () => form.setFocus(nextField.name),
-            })}
+            label={t(`fields.${fieldKey}`)}
+            hint={hints?.[fieldKey]}
+            onFocus={() => onFocusField?.(fieldKey)}
+            name={fieldKey}
+            {...FIELD_INPUTS[fieldKey]}
+            onNext={nextFieldKey && (() => form.setFocus(nextFieldKey))}
           />
         );
       })}

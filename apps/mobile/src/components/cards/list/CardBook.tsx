@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View, type TextInput } from 'react-native';
+import { Fab, OfflineNotice, SearchBar, Tabs } from '../..';
+import { useCardSearch } from '../../../hooks/useCardSearch';
+import { useCardSelection } from '../../../hooks/useCardSelection';
+import { useBookOptions, useSelectedBook } from '../../../hooks/useSelectedBook';
+import { createStyles, useIsDesktop, usePreferences } from '../../../theme';
+import { CardBookBar } from './CardBookBar';
+import { CardList } from './CardList';
+import { EmptyBookState, NoMatchState } from './CardListEmptyState';
+import { CardListHeader } from './CardListHeader';
+import { SelectionActions } from './SelectionActions';
+import { useCardListCommands } from './useCardListCommands';
+
+const ALL_BOOKS = 'all';
+
+interface CardBookProps {
+  /** False while another screen covers the list. */
+  isVisible: boolean;
+  /** The card that is open beside the list on desktop. */
+  openCardId?: string;
+}
+
+/** The list of cards with its search and book tabs. During a search the tabs filter the results. */
+export function CardBook({ isVisible, openCardId }: CardBookProps): ReactElement {
+  const { t } = useTranslation('cards');
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const isDesktop = useIsDesktop();
+  const { sortOrder } = usePreferences();
+  const { bookId, selectBook } = useSelectedBook();
+  const bookOptions = useBookOptions();
+  const searchInputRef = useRef<TextInput>(null);
+  const [query, setQuery] = useState('');
+  const [filter, setFilter] = useState(ALL_BOOKS);
+
+  const isSearching = query.trim() !== '';
+  const listedBookId = isSearching ? bookOptions.find(({ value }) => value === filter)?.value : bookId;
+  const result = useCardSearch(query, listedBookId, sortOrder);
+  const cards = useMemo(
+    () => result.cards.concat(result.otherMatches.map(({ card }) => card)),
+    [result.cards, result.otherMatches],
+  );
+  const selection = useCardSelection(cards);
+  const pressCard = useCardListCommands({ cards, selection, bookId, openCardId, isVisible, searchInputRef });
+
+  function changeQuery(text: string): void {
+    setQuery(text);
+    if (text === '') setFilter(ALL_BOOKS);
+  }
+
+  return (
+    <View style={styles.container}>
+      <CardBookBar bookId={bookId} cards={cards} selection={selection}>
+        <SearchBar
+          ref={searchInputRef}
+          label={t('search.label')}
+          placeholder={t('search.placeholder')}
+          value={query}
+          onChangeText={changeQuery}
+        />
+        <Tabs
+          options={isSearching ? [{ value: ALL_BOOKS, label: t('search.allBooks') }, ...bookOptions] : bookOptions}
+          value={listedBookId ?? ALL_BOOKS}
+          onChange={isSearching ? setFilter : selectBook}
+        />
+      </CardBookBar>
+      {!isDesktop && <OfflineNotice />}
+      <CardList
+        cards={cards}
+        result={result}
+        isSearching={isSearching}
+        scrollKey={`${listedBookId}/${sortOrder}/${query}`}
+        selection={selection}
+        openCardId={openCardId}
+        onPressCard={pressCard}
+        header={<CardListHeader cardCount={cards.length} />}
+        emptyState={
+          isSearching ? (
+            <NoMatchState onSearchAll={listedBookId ? () => setFilter(ALL_BOOKS) : undefined} />
+          ) : (
+            <EmptyBookState bookId={bookId} />
+          )
+        }
+      />
+      {selection.isActive && isVisible && <SelectionActions selection={selection} />}
+      {!selection.isActive && !isDesktop && (
+        <Fab variant="accent" icon="scan" label={t('scan')} onPress={() => navigation.navigate('Scan', { bookId })} />
+      )}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors }) => ({ container: { flex: 1, backgroundColor: colors.background } }));
