@@ -1,4 +1,4 @@
-import { CARD_LANGUAGES, type StaffMember } from '@deckle/shared';
+import { CARD_LANGUAGES, type CardLanguage, type StaffMember } from '@deckle/shared';
 import type { Selectable } from 'kysely';
 import { defineEncryptedColumn, defineIndexedColumn } from '../db/encryptedColumn';
 import type { Store } from '../db/store';
@@ -13,12 +13,16 @@ export interface StaffCredentials {
 const emailColumn = defineIndexedColumn('staff', 'email');
 const totpSecretColumn = defineEncryptedColumn<string>('staff', 'totp_secret');
 
+export function decodeLanguages(column: string): CardLanguage[] {
+  return CARD_LANGUAGES.filter((language) => column.split(',').includes(language));
+}
+
 export function decodeStaffMember(store: Store, row: Selectable<Tables['staff']>): StaffMember {
   return {
     id: row.id,
     email: emailColumn.decrypt(store, row.id, row.emailEncrypted),
     role: row.role,
-    languages: CARD_LANGUAGES.filter((language) => row.languages.split(',').includes(language)),
+    languages: decodeLanguages(row.languages),
     isEnabled: row.disabledAt === null,
   };
 }
@@ -69,12 +73,27 @@ export async function listStaffMembers(store: Store): Promise<StaffMember[]> {
   return rows.map((row) => decodeStaffMember(store, row));
 }
 
-/** Returns false, and records nothing, if the code of time step `totpCounter` or a later one was already used. */
-export async function recordStaffSignIn(store: Store, staffId: string, totpCounter: number): Promise<boolean> {
+/** Serialises the requests of one staff member. Lock this row before a card. */
+export async function lockStaffMember(store: Store, staffId: string): Promise<void> {
+  await store.db.selectFrom('staff').select('id').where('id', '=', staffId).forUpdate().execute();
+}
+
+/**
+ * Returns false, and records nothing, if the code of time step `totpCounter` or a later one was already used, or if the
+ * account was reset or disabled since `passwordHash` was read.
+ */
+export async function recordStaffSignIn(
+  store: Store,
+  staffId: string,
+  passwordHash: string,
+  totpCounter: number,
+): Promise<boolean> {
   const result = await store.db
     .updateTable('staff')
     .set({ lastTotpCounter: totpCounter, lastSignInAt: store.getNow() })
     .where('id', '=', staffId)
+    .where('passwordHash', '=', passwordHash)
+    .where('disabledAt', 'is', null)
     .where('lastTotpCounter', '<', totpCounter)
     .executeTakeFirst();
   return result.numUpdatedRows > 0;

@@ -1,7 +1,7 @@
 import type { StaffMember } from '@deckle/shared';
 import type { Store } from '../db/store';
 import { hashSha256 } from '../lib/tokens';
-import { decodeStaffMember } from './staff';
+import { decodeLanguages, decodeStaffMember } from './staff';
 
 export async function insertStaffSession(store: Store, staffId: string, token: string, expiresAt: Date): Promise<void> {
   await store.db
@@ -37,4 +37,21 @@ export async function touchStaffSession(
 
 export async function deleteStaffSessions(store: Store, staffId: string): Promise<void> {
   await store.db.deleteFrom('staffSessions').where('staffId', '=', staffId).execute();
+}
+
+/** Returns the enabled operators who signed in after `signedInAfter`. `lastRequestAt` is null without a session. */
+export async function listOperatorActivity(
+  store: Store,
+  signedInAfter: Date,
+): Promise<(Pick<StaffMember, 'id' | 'languages'> & { lastRequestAt: Date | null })[]> {
+  const rows = await store.db
+    .selectFrom('staff')
+    .leftJoin('staffSessions', 'staffSessions.staffId', 'staff.id')
+    .select(({ fn }) => ['id', 'languages', fn.max<Date | null>('lastRequestAt').as('lastRequestAt')])
+    .where('role', '=', 'operator')
+    .where('disabledAt', 'is', null)
+    .where('lastSignInAt', '>', signedInAfter)
+    .groupBy('id')
+    .execute();
+  return rows.map((row) => ({ ...row, languages: decodeLanguages(row.languages) }));
 }

@@ -1,17 +1,20 @@
-import { FIELD_KEYS, type CardContent, type CardImages, type FieldRegion } from '@deckle/shared';
+import { FIELD_KEYS, type CardContent, type CardImages } from '@deckle/shared';
 import { runTransaction } from '../../db/store';
 import { findCard } from '../../models/cards';
 import type { StoredCard } from '../../models/storedCard';
+import { getUser } from '../../models/users';
 import { digitizeCard } from '../../pipeline/digitizeCard';
 import { createThumbnail, encodeJpeg } from '../../pipeline/image/encodeImage';
-import type { DigitizedCard, OcrEngine, TextSpan } from '../../pipeline/types';
+import type { DigitizedCard, OcrEngine } from '../../pipeline/types';
 import { reportError, type ServiceContext } from '../context';
 import { readMedia } from '../media';
+import { openReview, stageReview } from '../review/taskCreation';
 import { replaceImages, stageCardImage } from './cardImages';
 import { applyCardEvent } from './cardStatus';
 import { saveCard } from './cardWrites';
 import { abortDigitization } from './digitizationQueue';
 import { findDuplicateId } from './duplicates';
+import { findFieldRegion } from './fieldRegions';
 
 async function stageRectifiedImages(
   context: ServiceContext,
@@ -27,18 +30,6 @@ async function stageRectifiedImages(
   return images;
 }
 
-function getRegion({ sides }: DigitizedCard, images: CardImages, spans: TextSpan[]): FieldRegion | undefined {
-  const side = sides.find((candidate) => candidate.side === spans[0]?.side);
-  const imagePath = side && images[`${side.side}RectifiedPath`];
-  if (!imagePath) return undefined;
-  const boxes = spans.flatMap((span) => (span.side === side.side ? (side.lines[span.lineIndex]?.box ?? []) : []));
-  const left = Math.round(Math.min(...boxes.map((box) => box.left)));
-  const top = Math.round(Math.min(...boxes.map((box) => box.top)));
-  const width = Math.round(Math.max(...boxes.map((box) => box.left + box.width))) - left;
-  const height = Math.round(Math.max(...boxes.map((box) => box.top + box.height))) - top;
-  return { imagePath, imageWidth: side.width, imageHeight: side.height, left, top, width, height };
-}
-
 /** Replaces the card's earlier readings with `result`. Values that a user typed stay. */
 function applyRecognition(card: StoredCard, result: DigitizedCard): StoredCard {
   const content: Pick<CardContent, 'fields' | 'fieldStates'> = { fields: {}, fieldStates: {} };
@@ -50,11 +41,37 @@ function applyRecognition(card: StoredCard, result: DigitizedCard): StoredCard {
       content.fieldStates[fieldKey] = card.fieldStates[fieldKey];
     } else if (field || needsReview) {
       if (field) content.fields[fieldKey] = field.value;
-      const region = getRegion(result, card.images, field?.spans ?? []);
+      const region = findFieldRegion(result.sides, card.images, field?.spans ?? []);
       content.fieldStates[fieldKey] = { source: 'ocr', verification: needsReview ? 'unverified' : 'verified', region };
     }
   }
-  return { ...card, ...content, unassignedText: result.unassigned.map(({ text }) => text) };
+  return { ...card, ...content, unassignedText: result.unassigned.map(({ text }) => text).filter(Boolean) };
+}
+
+/** Stores `result` and opens its review, unless the photos or the status have changed since `queuedCard` was read. */
+export async function storeRecognition(
+  context: ServiceContext,
+  queuedCard: StoredCard,
+  result: DigitizedCard,
+): Promise<void> {
+  const { frontImagePath, backImagePath } = queuedCard.images;
+  const rectifiedImages = await stageRectifiedImages(context, queuedCard.id, result);
+  const review = await stageReview(context, queuedCard, result);
+  const hasText = result.sides.some((side) => side.lines.length + side.qrTexts.length > 0);
+  await runTransaction(context, async (transaction) => {
+    // Turning review off takes the same lock, so it either precedes this review or ends it.
+    if (queuedCard.ownerId && review.candidates.length > 0)
+      await getUser(transaction, queuedCard.ownerId, { forUpdate: true });
+    const card = await findCard(transaction, queuedCard.id, { forUpdate: true });
+    const hasSamePhotos = card?.images.frontImagePath === frontImagePath && card.images.backImagePath === backImagePath;
+    if (card?.status !== 'processing' || !hasSamePhotos) return;
+    const recognizedCard = applyRecognition(await replaceImages(transaction, card, rectifiedImages), result);
+    const next = applyCardEvent(
+      await openReview(transaction, recognizedCard, review),
+      hasText ? { type: 'recognized' } : { type: 'aborted', reason: 'no_text' },
+    );
+    await saveCard(transaction, card, { ...next, duplicateOfId: await findDuplicateId(transaction, next) });
+  });
 }
 
 /** Runs OCR on a card's photos, outside any transaction, and stores the result. Safe to run twice. */
@@ -70,17 +87,5 @@ export async function digitizeStoredCard(context: ServiceContext, engine: OcrEng
     reportError(context, error, 'Recognition failed', { cardId }),
   );
   if (!result) return abortDigitization(context, cardId, 'unreadable_image');
-  const rectifiedImages = await stageRectifiedImages(context, cardId, result);
-  await runTransaction(context, async (transaction) => {
-    const card = await findCard(transaction, cardId, { forUpdate: true });
-    const hasSamePhotos = card?.images.frontImagePath === frontImagePath && card.images.backImagePath === backImagePath;
-    if (card?.status !== 'processing' || !hasSamePhotos) return;
-    const recognizedCard = applyRecognition(await replaceImages(transaction, card, rectifiedImages), result);
-    const hasText = result.sides.some((side) => side.lines.length + side.qrTexts.length > 0);
-    const next = applyCardEvent(
-      recognizedCard,
-      hasText ? { type: 'recognized' } : { type: 'aborted', reason: 'no_text' },
-    );
-    await saveCard(transaction, card, { ...next, duplicateOfId: await findDuplicateId(transaction, next) });
-  });
+  await storeRecognition(context, queuedCard, result);
 }

@@ -6,8 +6,8 @@ import { ApiError } from '../../lib/apiError';
 import { generateToken } from '../../lib/tokens';
 import { recordAuditEvent } from '../../models/auditEvents';
 import { findStaffByEmail, listStaffMembers, saveStaffMember, setStaffEnabled } from '../../models/staff';
-import { deleteStaffSessions } from '../../models/staffSessions';
 import { hashPassword } from '../passwords';
+import { endStaffSessions } from './staffSessions';
 
 const GENERATED_PASSWORD_LENGTH = 24;
 
@@ -35,7 +35,7 @@ export async function provisionStaffMember(store: Store, member: NewStaffMember)
   const id = (await findStaffByEmail(store, email))?.member.id ?? randomUUID();
   await runTransaction(store, async (transaction) => {
     await saveStaffMember(transaction, { id, email, role, languages, passwordHash, totpSecret });
-    await deleteStaffSessions(transaction, id);
+    await endStaffSessions(transaction, id);
     await recordAuditEvent(transaction, { action: 'staff.provisioned', subjectId: id });
   });
   const totpUri = new TOTP({ issuer: 'Deckle', label: email, secret: totpSecret }).toString();
@@ -46,7 +46,7 @@ export async function provisionStaffMember(store: Store, member: NewStaffMember)
 export function changeStaffAccess(store: Store, staffId: string, isEnabled: boolean, actorId?: string): Promise<void> {
   return runTransaction(store, async (transaction) => {
     await setStaffEnabled(transaction, staffId, isEnabled);
-    if (!isEnabled) await deleteStaffSessions(transaction, staffId);
+    if (!isEnabled) await endStaffSessions(transaction, staffId);
     await recordAuditEvent(transaction, {
       action: isEnabled ? 'staff.enabled' : 'staff.disabled',
       actorId,

@@ -1,13 +1,14 @@
 import { accountErrors, commonErrors, STAFF_IDLE_TIMEOUT_MINUTES, type StaffMember } from '@deckle/shared';
 import { TOTP } from 'otpauth';
 import type { RateLimit } from '../../adapters/rateLimiter';
-import { runTransaction } from '../../db/store';
+import { runTransaction, type Store } from '../../db/store';
 import { ApiError } from '../../lib/apiError';
 import { addMilliseconds, HOUR_MS, MINUTE_MS } from '../../lib/time';
 import { generateToken } from '../../lib/tokens';
 import { recordAuditEvent } from '../../models/auditEvents';
-import { findStaffByEmail, recordStaffSignIn } from '../../models/staff';
+import { findStaffByEmail, lockStaffMember, recordStaffSignIn } from '../../models/staff';
 import { deleteStaffSessions, insertStaffSession, touchStaffSession } from '../../models/staffSessions';
+import { releaseLeases } from '../../models/transcriptionTasks';
 import type { Caller } from '../accounts/caller';
 import { limitSignInFailures } from '../accounts/signIn';
 import type { ServiceContext } from '../context';
@@ -24,6 +25,11 @@ interface StaffSignIn {
   totpCode: string;
 }
 
+interface StaffSession {
+  member: StaffMember;
+  token: string;
+}
+
 /** Returns the time step, within one of the current step, whose code is `token`. */
 function findTotpCounter(secret: string, token: string, now: Date): number | undefined {
   const totp = new TOTP({ secret });
@@ -38,36 +44,43 @@ async function rejectSignIn(context: ServiceContext, staffId?: string): Promise<
   throw new ApiError(accountErrors.invalid_staff_credentials);
 }
 
-async function verifyCredentials(
+/** Returns the new session's token, unless the code was used or the account changed while its password was checked. */
+function startStaffSession(
+  context: ServiceContext,
+  staffId: string,
+  passwordHash: string,
+  totpCounter: number,
+): Promise<string | undefined> {
+  return runTransaction(context, async (transaction) => {
+    if (!(await recordStaffSignIn(transaction, staffId, passwordHash, totpCounter))) return undefined;
+    const token = generateToken();
+    await insertStaffSession(transaction, staffId, token, addMilliseconds(context.getNow(), SESSION_LIFETIME_MS));
+    await recordAuditEvent(transaction, { action: 'staff.signed_in', actorId: staffId });
+    return token;
+  });
+}
+
+async function attemptSignIn(
   context: ServiceContext,
   { email, password, totpCode }: StaffSignIn,
-): Promise<StaffMember> {
+): Promise<StaffSession> {
   const staff = await findStaffByEmail(context, email);
   // An unknown address takes as long as a wrong password.
   if (!staff) return hashPassword(password).then(() => rejectSignIn(context));
   const { member, passwordHash, totpSecret } = staff;
   if (!(await verifyPassword(passwordHash, password)) || !member.isEnabled) return rejectSignIn(context, member.id);
-  return context.rateLimiter.limitFailures(WRONG_CODES_PER_ACCOUNT, member.id, async () => {
+  // The hash is part of the subject, so that resetting the account ends its lockout.
+  return context.rateLimiter.limitFailures(WRONG_CODES_PER_ACCOUNT, `${member.id} ${passwordHash}`, async () => {
     const counter = findTotpCounter(totpSecret, totpCode, context.getNow());
-    const isAccepted = counter !== undefined && (await recordStaffSignIn(context, member.id, counter));
-    return isAccepted ? member : rejectSignIn(context, member.id);
+    const token = counter !== undefined && (await startStaffSession(context, member.id, passwordHash, counter));
+    return token ? { member, token } : rejectSignIn(context, member.id);
   });
 }
 
-export async function signInStaff(
-  context: ServiceContext,
-  caller: Caller,
-  request: StaffSignIn,
-): Promise<{ member: StaffMember; token: string }> {
-  const member = await limitSignInFailures(context, FAILURES_PER_ACCOUNT_AND_CLIENT, { ...caller, ...request }, () =>
-    verifyCredentials(context, request),
+export function signInStaff(context: ServiceContext, caller: Caller, request: StaffSignIn): Promise<StaffSession> {
+  return limitSignInFailures(context, FAILURES_PER_ACCOUNT_AND_CLIENT, { ...caller, ...request }, () =>
+    attemptSignIn(context, request),
   );
-  const token = generateToken();
-  await runTransaction(context, async (transaction) => {
-    await insertStaffSession(transaction, member.id, token, addMilliseconds(context.getNow(), SESSION_LIFETIME_MS));
-    await recordAuditEvent(transaction, { action: 'staff.signed_in', actorId: member.id });
-  });
-  return { member, token };
 }
 
 export async function authenticateStaff(context: ServiceContext, token: string): Promise<StaffMember> {
@@ -80,9 +93,16 @@ export async function authenticateStaff(context: ServiceContext, token: string):
   return member;
 }
 
+/** Ends every session of `staffId`, and returns their tasks to the queue. */
+export async function endStaffSessions(transaction: Store, staffId: string): Promise<void> {
+  await lockStaffMember(transaction, staffId);
+  await deleteStaffSessions(transaction, staffId);
+  await releaseLeases(transaction, staffId);
+}
+
 export function signOutStaff(context: ServiceContext, staffId: string): Promise<void> {
   return runTransaction(context, async (transaction) => {
-    await deleteStaffSessions(transaction, staffId);
+    await endStaffSessions(transaction, staffId);
     await recordAuditEvent(transaction, { action: 'staff.signed_out', actorId: staffId });
   });
 }
