@@ -4,6 +4,7 @@ import logins from '../logins.json';
 import { seedMembers, seedStaff } from './accounts';
 import { seedCards } from './cards';
 import { seedProfiles } from './profiles';
+import { seedReview } from './review';
 
 /** Fills a new database. One that was seeded before is left as it is. */
 export async function seedDatabase(context: ServiceContext): Promise<void> {
@@ -13,4 +14,5 @@ export async function seedDatabase(context: ServiceContext): Promise<void> {
   const members = await seedMembers(context);
   await seedProfiles(context, members);
   await seedCards(context, members);
+  await seedReview(context, members);
 }
