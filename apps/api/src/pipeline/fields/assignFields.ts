@@ -30,7 +30,7 @@ function fillFields(fields: Fields, { side }: RecognizedSide, sideDraft: SideDra
   for (const fieldKey of FIELD_KEYS) {
     const draft = drafts[fieldKey];
     if (!draft) continue;
-    const isRepeated = earlierValues.some((value) => compareValues(value, draft.value) === 1);
+    const isRepeated = earlierValues.some((value) => compareValues(fieldKey, value, draft.value) === 1);
     if (isRepeated || !fields[fieldKey]) usedSegments.push(draft.labeledSegment ?? draft.segment);
     if (isRepeated) continue;
     fields[fieldKey] ??= {
@@ -43,9 +43,9 @@ function fillFields(fields: Fields, { side }: RecognizedSide, sideDraft: SideDra
 }
 
 /** A QR code fills a gap, confirms a value or corrects a doubtful reading. Clear print that differs goes to review. */
-function mergeQrValue(printed: RecognizedField | undefined, value: string): RecognizedField {
+function mergeQrValue(fieldKey: FieldKey, printed: RecognizedField | undefined, value: string): RecognizedField {
   if (!printed) return { value, confidence: QR_CONFIDENCE, spans: [] };
-  const similarity = compareValues(printed.value, value);
+  const similarity = compareValues(fieldKey, printed.value, value);
   if (similarity < MIN_QR_SIMILARITY) return printed;
   if (printed.confidence < REVIEW_THRESHOLD)
     return { ...printed, value, confidence: similarity === 1 ? QR_CONFIDENCE : printed.confidence };
@@ -62,7 +62,7 @@ export function assignFields(sides: RecognizedSide[]): FieldAssignment {
   for (const qrFields of sides.flatMap(({ qrTexts }) => qrTexts.map(readQrFields))) {
     for (const fieldKey of FIELD_KEYS) {
       const value = qrFields[fieldKey];
-      if (value) fields[fieldKey] = mergeQrValue(fields[fieldKey], value);
+      if (value) fields[fieldKey] = mergeQrValue(fieldKey, fields[fieldKey], value);
     }
   }
 

@@ -1,4 +1,8 @@
+import type { FieldKey } from '@deckle/shared';
 import { distance } from 'fastest-levenshtein';
+import { getDomain, getDomainWithoutSuffix } from 'tldts';
+import { toComparisonForm } from './fieldValues';
+import { romanizeName } from './personNames';
 import { getLatinWords } from './text/scripts';
 
 /** Removes the differences between ASCII spellings of one name: "Müller" and "mueller", "Satō" and "satou". */
@@ -9,14 +13,23 @@ function simplifySpelling(word: string): string {
     .replace(/uu/g, 'u');
 }
 
-export function getSimilarity(first: string, second: string): number {
+function getSimplifiedWords(text: string): string[] {
+  return getLatinWords(text).map(simplifySpelling);
+}
+
+/** Returns the first word, the first two words joined, and so on. */
+function listPrefixes(words: string[]): string[] {
+  return words.map((_word, index) => words.slice(0, index + 1).join(''));
+}
+
+function getSimilarity(first: string, second: string): number {
   return 1 - distance(first, second) / Math.max(1, first.length, second.length);
 }
 
 /** Returns how well the local part `mailbox` spells `name`: 1 for two of its words or a word and an initial. */
 export function matchMailbox(name: string, mailbox: string): number {
-  const words = getLatinWords(name).map(simplifySpelling);
-  const letters = getLatinWords(mailbox).map(simplifySpelling).join('');
+  const words = getSimplifiedWords(name);
+  const letters = getSimplifiedWords(mailbox).join('');
   const spelledWords = words.filter((word) => word.length >= 2 && letters.includes(word));
   const remainder = spelledWords.reduce((text, word) => text.replace(word, ''), letters);
   const initials = words.filter((word) => !spelledWords.includes(word)).map((word) => word.charAt(0));
@@ -31,10 +44,10 @@ export function matchMailbox(name: string, mailbox: string): number {
 
 /** Returns how well `domainName`, a domain without its public suffix, spells `company`, from 0 to 1. */
 export function matchDomainName(company: string, domainName: string): number {
-  const words = getLatinWords(company).map(simplifySpelling);
-  const letters = getLatinWords(domainName).map(simplifySpelling).join('');
+  const words = getSimplifiedWords(company);
+  const letters = getSimplifiedWords(domainName).join('');
   if (letters.length < 2 || words.length === 0) return 0;
-  const prefixes = words.map((_word, index) => words.slice(0, index + 1).join(''));
+  const prefixes = listPrefixes(words);
   if (prefixes.includes(letters)) return 1;
   if (prefixes.some((prefix) => getSimilarity(prefix, letters) >= 0.75)) return 0.8;
   if (
@@ -50,14 +63,64 @@ export function matchDomainName(company: string, domainName: string): number {
   return coverage < 0.3 ? 0 : coverage * (spelledWords[0] === words[0] ? 1 : 0.6);
 }
 
-function toComparisonForm(value: string): string {
-  return value
-    .normalize('NFKC')
-    .toLowerCase()
-    .replace(/^https?:\/\/(?:www\.)?|[^\p{L}\p{N}@]/gu, '');
+/** Returns the similarity of two values of one field, from 0 to 1. */
+export function compareValues(fieldKey: FieldKey, first: string, second: string): number {
+  return getSimilarity(toComparisonForm(fieldKey, first), toComparisonForm(fieldKey, second));
 }
 
-/** Returns the similarity of two field values, from 0 to 1, ignoring case, spacing and punctuation. */
-export function compareValues(first: string, second: string): number {
-  return getSimilarity(toComparisonForm(first), toComparisonForm(second));
+/** `similar` means that two fields nearly spell the same thing, so that one of them is probably misread. */
+export type Agreement = 'same' | 'similar' | 'unrelated';
+
+interface CrossCheck {
+  fieldKey: FieldKey;
+  otherFieldKey: FieldKey;
+  compare: (value: string, otherValue: string) => Agreement;
 }
+
+const MIN_SIMILARITY = 0.75;
+
+function compareSpellings(spellings: string[], letters: string): Agreement {
+  if (letters.length < 3) return 'unrelated';
+  if (spellings.includes(letters)) return 'same';
+  return spellings.some(
+    (spelling) => getSimilarity(spelling, letters) >= MIN_SIMILARITY && distance(spelling, letters) <= 2,
+  )
+    ? 'similar'
+    : 'unrelated';
+}
+
+function compareNameWithEmail(name: string, email: string): Agreement {
+  const words = getSimplifiedWords(romanizeName(name));
+  const parts = ['', ...words, ...words.map((word) => word.charAt(0))];
+  const spellings = words.flatMap((word) => parts.flatMap((part) => [word + part, part + word]));
+  return compareSpellings([words.join(''), ...spellings], getSimplifiedWords(email.replace(/@.*/, '')).join(''));
+}
+
+function compareCompanyWithDomain(company: string, address: string): Agreement {
+  return compareSpellings(
+    listPrefixes(getSimplifiedWords(company)),
+    getSimplifiedWords(getDomainWithoutSuffix(address) ?? '').join(''),
+  );
+}
+
+function compareDomains(email: string, website: string): Agreement {
+  return compareSpellings([getDomain(email) ?? ''], getDomain(website) ?? '');
+}
+
+const FIELD_PAIRS: CrossCheck[] = [
+  { fieldKey: 'fullName', otherFieldKey: 'email', compare: compareNameWithEmail },
+  { fieldKey: 'nameReading', otherFieldKey: 'email', compare: compareNameWithEmail },
+  { fieldKey: 'company', otherFieldKey: 'email', compare: compareCompanyWithDomain },
+  { fieldKey: 'company', otherFieldKey: 'website', compare: compareCompanyWithDomain },
+  { fieldKey: 'email', otherFieldKey: 'website', compare: compareDomains },
+];
+
+/** The pairs of fields that often spell the same thing, each in both directions. */
+export const CROSS_CHECKS = FIELD_PAIRS.flatMap((check): CrossCheck[] => [
+  check,
+  {
+    fieldKey: check.otherFieldKey,
+    otherFieldKey: check.fieldKey,
+    compare: (value, otherValue) => check.compare(otherValue, value),
+  },
+]);

@@ -1,4 +1,4 @@
-import { FIELD_KEYS, isValidFieldValue, normalizeFieldValue } from '@deckle/shared';
+import { FIELD_KEYS, isValidFieldValue } from '@deckle/shared';
 import { UNREADABLE_CHARACTER } from '../ocr/recognition/alphabet';
 import type { RecognizedSide } from '../types';
 import { assignContacts } from './contacts/assignContacts';
@@ -8,17 +8,17 @@ import { findMissedFields } from './missedFields';
 import { repairDrafts } from './repair/repairDrafts';
 import { assignTextFields, createSideContext } from './scoring/assignTextFields';
 import { buildRows } from './text/rows';
-import { subtractSegments } from './text/segments';
+import { splitSegment, subtractSegments } from './text/segments';
 
-/** Normalises the valid values. An invalid or unreadable one becomes a suspect, so that a person reads it. */
+/** Turns each invalid or unreadable value into a suspect, so that a person reads it. */
 function validateDrafts(candidateDrafts: FieldDrafts): { drafts: FieldDrafts; suspects: Suspect[] } {
   const drafts: FieldDrafts = {};
   const suspects: Suspect[] = [];
   for (const fieldKey of FIELD_KEYS) {
     const draft = candidateDrafts[fieldKey];
     if (!draft) continue;
-    if (isValidFieldValue(fieldKey, draft.value) && !draft.value.includes(UNREADABLE_CHARACTER)) {
-      drafts[fieldKey] = { ...draft, value: normalizeFieldValue(fieldKey, draft.value) };
+    if (draft.value !== '' && isValidFieldValue(fieldKey, draft.value) && !draft.value.includes(UNREADABLE_CHARACTER)) {
+      drafts[fieldKey] = draft;
     } else {
       suspects.push({ fieldKey, segment: draft.segment });
     }
@@ -31,16 +31,18 @@ export function draftSide({ lines }: RecognizedSide): SideDraft {
   const rows = buildRows(lines);
   const locale = detectLocale(rows.map(({ text }) => text).join('\n'));
   const contacts = assignContacts(rows, locale);
-  const context = createSideContext(rows, contacts.drafts, locale);
-  const texts = assignTextFields(contacts.remainingRows, context);
-  const { drafts, suspects } = validateDrafts(repairDrafts({ ...contacts.drafts, ...texts.drafts }));
+  const context = createSideContext(rows, contacts.texts, locale);
+  const search = assignTextFields(contacts.remainingRows, context);
+  const { drafts, suspects } = validateDrafts(repairDrafts({ ...contacts.texts, ...search.texts }, locale));
   const usedSegments = Object.values(drafts).map(({ segment, labeledSegment }) => labeledSegment ?? segment);
-  const leftovers = rows.flatMap((row) => subtractSegments(row, usedSegments));
+  const leftovers = rows
+    .flatMap((row) => subtractSegments(row, usedSegments))
+    .flatMap((piece) => splitSegment(piece, /\t/g));
   return {
     locale,
     rows,
     drafts,
     leftovers,
-    suspects: [...suspects, ...texts.suspects, ...findMissedFields(leftovers, drafts, context)],
+    suspects: [...suspects, ...search.suspects, ...findMissedFields(leftovers, drafts, context)],
   };
 }

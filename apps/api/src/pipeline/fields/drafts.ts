@@ -2,9 +2,8 @@ import type { FieldKey } from '@deckle/shared';
 import type { CardLocale } from './locale';
 import type { Segment } from './text/segments';
 
-/** A field of one side before its confidence is known. */
-export interface FieldDraft {
-  value: string;
+/** The text that was chosen for a field. */
+export interface AssignedText {
   segment: Segment;
   /** `segment` with its label, if it has one. */
   labeledSegment?: Segment;
@@ -12,6 +11,14 @@ export interface FieldDraft {
   assignmentProbability: number;
 }
 
+/** A field of one side before its confidence is known. */
+export interface FieldDraft extends AssignedText {
+  value: string;
+  /** Uncalibrated probability that `value` is what `segment` says. */
+  readingProbability: number;
+}
+
+export type AssignedTexts = Partial<Record<FieldKey, AssignedText>>;
 export type FieldDrafts = Partial<Record<FieldKey, FieldDraft>>;
 
 /** Text that may be a field for which no value was found. */

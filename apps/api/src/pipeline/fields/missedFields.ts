@@ -5,7 +5,7 @@ import { measureAddressEvidence } from './scoring/addressModel';
 import { isNotice, measureProse, type SideContext } from './scoring/features';
 import { getDistance, getExtent, type Extent } from './text/geometry';
 import { countMatches } from './text/scripts';
-import { measureIllegibility, splitSegment, type Segment } from './text/segments';
+import { measureIllegibility, type Segment } from './text/segments';
 import { startsWithTerm, tagText, type TaggedText } from './vocabulary/terms';
 
 interface Leftover extends TaggedText {
@@ -74,7 +74,7 @@ export function findMissedFields(segments: Segment[], drafts: FieldDrafts, conte
     ['address', (leftover) => leftover.isIllegible || (measureAddressEvidence(leftover) > 0.5 && !isNotice(leftover))],
   ];
   const leftovers = segments
-    .flatMap((segment) => splitSegment(segment, /\t/g))
+
     .map(describeLeftover)
     .sort((first, second) => second.extent.textSize - first.extent.textSize);
   return tests

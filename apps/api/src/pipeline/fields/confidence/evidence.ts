@@ -1,11 +1,11 @@
 import { PHONE_FIELD_KEYS, type FieldKey } from '@deckle/shared';
-import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
-import { parse as parseHostname } from 'tldts';
+import { CROSS_CHECKS, type Agreement } from '../crossChecks';
 import type { FieldDraft, SideDraft } from '../drafts';
+import { isWellFormed } from '../fieldValues';
+import { rateOddities } from '../repair/spelling';
 import { clampValue } from '../scoring/features';
 import { getDistance, getExtent, getSizeRatio } from '../text/geometry';
 import { hasCjk } from '../text/scripts';
-import { getPrintedCharacters, splitByLine } from '../text/segments';
 import { getCoverage, tagText, type TermCategory } from '../vocabulary/terms';
 
 export interface FieldInContext {
@@ -44,13 +44,17 @@ function isField(...fieldKeys: FieldKey[]): (field: FieldInContext) => boolean {
   return ({ fieldKey }) => fieldKeys.includes(fieldKey);
 }
 
-const isNumber = isField(...PHONE_FIELD_KEYS);
-const isInternetAddress = isField('email', 'website');
+function hasAgreement({ fieldKey, draft, side }: FieldInContext, agreement: Agreement): boolean {
+  return CROSS_CHECKS.some((check) => {
+    const other = side.drafts[check.otherFieldKey];
+    return check.fieldKey === fieldKey && other && check.compare(draft.value, other.value) === agreement;
+  });
+}
 
 function hasNeighboringLeftover({ draft, side }: FieldInContext): boolean {
   const extent = getExtent(draft.segment);
   return side.leftovers
-    .flatMap(splitByLine)
+
     .map(getExtent)
     .some((other) => getDistance(extent, other) < 1 && getSizeRatio(extent, other) > 0.5);
 }
@@ -62,27 +66,29 @@ const FIELD_MEASURES: Measures = {
   isTitle: isField('title'),
   isDepartment: isField('department'),
   isAddress: isField('address'),
-  isNumber,
-  isInternetAddress,
+  isNumber: isField(...PHONE_FIELD_KEYS),
+  isInternetAddress: isField('email', 'website'),
 };
 
 const READING_MEASURES: Measures = {
   ...FIELD_MEASURES,
+  readingProbability: ({ draft }) => toScaledLogOdds(draft.readingProbability),
+  confirmed: (field) => hasAgreement(field, 'same'),
+  contradicted: (field) => hasAgreement(field, 'similar'),
+  oddSpelling: ({ draft }) => rateOddities(draft.value) < 0,
   allCharacters: ({ draft }) =>
     toScaledLogOdds(
       [...new Set(draft.segment.characters)].reduce((product, { confidence }) => product * confidence, 1),
     ),
-  wholeLines: ({ draft }) => toScaledLogOdds(Math.min(...draft.segment.characters.map(({ line }) => line.confidence))),
+
   wholeSide: ({ side }) => {
-    const characters = side.rows.flatMap(getPrintedCharacters);
+    const characters = side.rows.flatMap((row) => row.characters);
     return toScaledLogOdds(characters.reduce((sum, { confidence }) => sum + confidence, 0) / characters.length);
   },
   cjk: ({ draft }) => hasCjk(draft.value),
   vertical: ({ draft }) => getExtent(draft.segment).isVertical,
   knownWords: ({ draft }) => getCoverage(tagText(draft.value), ...KNOWN_WORDS) === 1,
-  validNumber: (field) =>
-    isNumber(field) && parsePhoneNumberFromString(field.draft.value, field.side.locale.country)?.isValid() === true,
-  unknownSuffix: (field) => isInternetAddress(field) && !parseHostname(field.draft.value).isIcann,
+  malformed: ({ fieldKey, draft, side }) => !isWellFormed(fieldKey, draft.value, side.locale),
 };
 
 const ASSIGNMENT_MEASURES: Measures = {

@@ -1,5 +1,5 @@
 import { isValidFieldValue } from '@deckle/shared';
-import type { FieldDrafts } from '../drafts';
+import type { AssignedTexts } from '../drafts';
 import type { CardLocale } from '../locale';
 import { subtractSegments, type Segment } from '../text/segments';
 import type { Contact } from './contact';
@@ -9,7 +9,7 @@ import { assignPhoneNumbers } from './phoneAssignment';
 import { findPhoneNumbers, PHONE_LABELS } from './phoneNumbers';
 
 export interface ContactAssignment {
-  drafts: FieldDrafts;
+  texts: AssignedTexts;
 
   /** The text that is neither a contact nor its label. */
   remainingRows: Segment[];
@@ -35,14 +35,14 @@ export function assignContacts(rows: Segment[], locale: CardLocale): ContactAssi
       : { ...number, labelTerms: findLabelAbove(number.segment, remainingRows, PHONE_LABELS) },
   );
 
-  const drafts = assignPhoneNumbers(labeledNumbers, locale.country);
+  const texts = assignPhoneNumbers(labeledNumbers, locale.country);
   const websites = urls.filter(({ value }) => !isHostedPage(value));
   for (const [fieldKey, contacts] of [
     ['email', emails],
     ['website', websites],
   ] as const) {
     const contact = contacts.find(({ value }) => isValidFieldValue(fieldKey, value)) ?? contacts[0];
-    if (contact) drafts[fieldKey] = { ...contact, assignmentProbability: 0.999 };
+    if (contact) texts[fieldKey] = { ...contact, assignmentProbability: 0.999 };
   }
-  return { drafts, remainingRows };
+  return { texts, remainingRows };
 }

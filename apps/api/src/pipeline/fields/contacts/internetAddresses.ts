@@ -35,7 +35,11 @@ function repairPunctuation(text: string): string {
   return text.replace(/www /i, 'www.').replaceAll(' ', '').replaceAll(',', '.');
 }
 
-function toUrl(text: string): string {
+export function formatEmailAddress(text: string): string {
+  return repairPunctuation(text);
+}
+
+export function formatUrl(text: string): string {
   const scheme = /^http(?!s)/i.test(text) ? 'http' : 'https';
   return `${scheme}://${repairPunctuation(text.replace(new RegExp(`^${SCHEME}`, 'i'), ''))}`;
 }
@@ -71,5 +75,5 @@ export function findUrls(row: Segment): Contact[] {
     prefixedUrls.length > 0
       ? prefixedUrls
       : findContacts(row, BARE_DOMAIN, 'website').filter(({ value }) => isBareDomain(value));
-  return urls.map((contact) => ({ ...contact, value: toUrl(contact.value) }));
+  return urls.map((contact) => ({ ...contact, value: formatUrl(contact.value) }));
 }

@@ -1,6 +1,6 @@
 import { PHONE_FIELD_KEYS } from '@deckle/shared';
 import { parsePhoneNumberFromString, type CountryCode } from 'libphonenumber-js/max';
-import type { FieldDrafts } from '../drafts';
+import type { AssignedTexts } from '../drafts';
 import type { PhoneNumber } from './phoneNumbers';
 
 type PhoneFieldKey = (typeof PHONE_FIELD_KEYS)[number];
@@ -36,18 +36,20 @@ function getFieldProbabilities(
 }
 
 /** Fills phone, mobile and fax, most certain first. Of equally certain numbers, the first on the card wins. */
-export function assignPhoneNumbers(numbers: PhoneNumber[], country: CountryCode | undefined): FieldDrafts {
+export function assignPhoneNumbers(numbers: PhoneNumber[], country: CountryCode | undefined): AssignedTexts {
   const options = numbers.flatMap((number): Option[] => {
     const probabilities = getFieldProbabilities(number, country);
     return PHONE_FIELD_KEYS.map((fieldKey) => ({ number, fieldKey, probability: probabilities[fieldKey] ?? 0 }));
   });
-  const drafts: FieldDrafts = {};
+  const texts: AssignedTexts = {};
+  const takenValues = new Set<string>();
   for (const { number, fieldKey, probability } of options.sort(
     (first, second) => second.probability - first.probability,
   )) {
-    const isTaken = fieldKey !== 'fax' && [drafts.phone, drafts.mobile].some((draft) => draft?.value === number.value);
-    if (probability === 0 || isTaken) continue;
-    drafts[fieldKey] ??= { ...number, assignmentProbability: probability };
+    const isTaken = fieldKey !== 'fax' && takenValues.has(number.value);
+    if (probability === 0 || isTaken || texts[fieldKey]) continue;
+    texts[fieldKey] = { ...number, assignmentProbability: probability };
+    if (fieldKey !== 'fax') takenValues.add(number.value);
   }
-  return drafts;
+  return texts;
 }

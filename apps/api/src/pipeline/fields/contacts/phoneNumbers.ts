@@ -43,6 +43,10 @@ function normalizeDigits(text: string): string {
     );
 }
 
+export function formatPhoneNumber(text: string): string {
+  return normalizeDigits(text).replace(/ ?\/ ?/, ' ');
+}
+
 /** Splits a run with too many digits for one number at the gap nearest its middle. */
 function splitDigitRun(text: string, { start, end }: Range): Range[] {
   const run = text.slice(start, end);
@@ -82,7 +86,7 @@ export function findPhoneNumbers(row: Segment, isJapanese: boolean): PhoneNumber
   let consumedEnd = 0;
   let sharedTerms: Term[] = [];
   return ranges.flatMap(({ start, end }, index) => {
-    const value = text.slice(start, end).replace(/ ?\/ ?/, ' ');
+    const value = formatPhoneNumber(text.slice(start, end));
     const textBefore = text.slice(consumedEnd, start);
     const textAfter = text.slice(end, ranges[index + 1]?.end);
     const labelBefore = findLabelBefore(textBefore, PHONE_LABELS);

@@ -27,7 +27,7 @@ const POSTAL_CODE = new RegExp(
 );
 const CJK_DISTRICT = /[^\s\d][都道府県省市区區郡町村镇鎮县縣乡]/gu;
 const CJK_BLOCK_NUMBER = new RegExp(
-  `${NUMERAL} ?(?:丁目|番|[号號])|\\p{L} ?${NUMERAL}{1,4}[\\p{Pd}ー−の]${NUMERAL}{1,3}(?!${NUMERAL})`,
+  `(?<!第\\d*)${NUMERAL} ?(?:丁目|番|[号號])|\\p{L} ?${NUMERAL}{1,4}[\\p{Pd}ー−の]${NUMERAL}{1,3}(?!${NUMERAL})`,
   'u',
 );
 
@@ -99,10 +99,19 @@ function countExtraAddresses({ phrases }: Candidate): number {
   return Math.max(1, postalCodeCount, streetCount) - 1;
 }
 
+function hasLabel({ phrases }: Candidate): boolean {
+  return phrases[0]?.opening.isAddressLabel === true;
+}
+
 export const ADDRESS_MODEL: FieldModel = {
+  isEligible: (candidate) =>
+    ANY_NUMERAL.test(candidate.text) ||
+    hasRegion(candidate) ||
+    hasTerm(candidate, 'streetWords', 'buildingWords') ||
+    hasLabel(candidate),
   bias: -4.5,
   features: {
-    label: [4, ({ phrases }) => phrases[0]?.opening.isAddressLabel === true],
+    label: [4, hasLabel],
     postalCode: [3, hasPostalCode],
     street: [3.5, hasStreet],
     region: [2.5, hasRegion],

@@ -1,6 +1,7 @@
 import { getDomainWithoutSuffix, getHostname } from 'tldts';
 import { isFreeMailDomain } from '../../../lib/freeMailDomains';
-import type { FieldDrafts, Suspect } from '../drafts';
+import type { AssignedTexts, Suspect } from '../drafts';
+import { formatValue } from '../fieldValues';
 import type { CardLocale } from '../locale';
 import { getExtent, getMedian } from '../text/geometry';
 import { joinSegments, sliceSegment, type Segment } from '../text/segments';
@@ -12,14 +13,14 @@ import { getMarginals, searchHypotheses } from './jointSearch';
 /** An empty field is reported as possibly missed when the other hypotheses give it at least this probability. */
 const MIN_SUSPECT_PROBABILITY = 0.12;
 
-export function createSideContext(rows: Segment[], { email, website }: FieldDrafts, locale: CardLocale): SideContext {
-  const [mailbox, emailDomain] = email?.value.split('@') ?? [];
+export function createSideContext(rows: Segment[], { email, website }: AssignedTexts, locale: CardLocale): SideContext {
+  const [mailbox, emailDomain] = formatValue('email', email?.segment.text ?? '').split('@');
   const textSizes = rows.filter(({ text }) => text.length > 2).map((row) => getExtent(row).textSize);
   return {
     ...locale,
     mailboxes: mailbox && getCoverage(tagText(mailbox), 'genericMailboxes') < 1 ? [mailbox] : [],
-    domainNames: [emailDomain, getHostname(website?.value ?? '')].flatMap((hostname) =>
-      hostname && !isFreeMailDomain(hostname) ? (getDomainWithoutSuffix(hostname) ?? []) : [],
+    domainNames: [emailDomain, website && getHostname(formatValue('website', website.segment.text))].flatMap(
+      (hostname) => (hostname && !isFreeMailDomain(hostname) ? (getDomainWithoutSuffix(hostname) ?? []) : []),
     ),
     medianTextSize: Math.max(1, getMedian(textSizes)),
     maxTextSize: Math.max(1, ...textSizes),
@@ -32,17 +33,16 @@ function includeLabel({ phrases: [first], segment }: Candidate): Segment {
 }
 
 /** Assigns the fields that have no pattern: name, company, title, department, address and the readings. */
-export function assignTextFields(rows: Segment[], context: SideContext): { drafts: FieldDrafts; suspects: Suspect[] } {
+export function assignTextFields(rows: Segment[], context: SideContext): { texts: AssignedTexts; suspects: Suspect[] } {
   const hypotheses = searchHypotheses(listCandidates(rows), context);
-  const drafts: FieldDrafts = {};
+  const texts: AssignedTexts = {};
   const suspects: Suspect[] = [];
   for (const fieldKey of TEXT_FIELD_KEYS) {
     const chosen = hypotheses[0]?.selection[fieldKey];
     const marginals = getMarginals(hypotheses, fieldKey);
     const assignmentProbability = marginals.get(chosen) ?? 0;
     if (chosen) {
-      drafts[fieldKey] = {
-        value: chosen.text.replaceAll('\t', ' '),
+      texts[fieldKey] = {
         segment: chosen.segment,
         labeledSegment: includeLabel(chosen),
         assignmentProbability,
@@ -53,5 +53,5 @@ export function assignTextFields(rows: Segment[], context: SideContext): { draft
       );
     }
   }
-  return { drafts, suspects };
+  return { texts, suspects };
 }

@@ -1,4 +1,5 @@
 import { matchDomainName } from '../crossChecks';
+import { KANA_ONLY } from '../personNames';
 import { getSizeRatio } from '../text/geometry';
 import {
   endsWithTerm,
@@ -22,7 +23,6 @@ import {
   sumLinePairs,
   type FieldModel,
 } from './features';
-import { KANA_ONLY } from './nameModel';
 
 export function hasLegalForm(tagged: TaggedText): boolean {
   const hasShortForm =
@@ -73,6 +73,7 @@ function measureBestMatch({ text, isCjk }: Candidate, names: string[]): number {
 }
 
 export const COMPANY_MODEL: FieldModel = {
+  isEligible: ({ phrases }) => phrases.length <= 4,
   bias: -1.2,
   features: {
     legalForm: [7, hasLegalForm],
@@ -125,9 +126,9 @@ export const COMPANY_MODEL: FieldModel = {
 
 /** Furigana above a company's name. */
 export const COMPANY_READING_MODEL: FieldModel = {
-  bias: -12,
+  isEligible: ({ phrases, text }) => phrases.length === 1 && KANA_ONLY.test(text),
+  bias: -4,
   features: {
-    kana: [8, ({ text }) => KANA_ONLY.test(text)],
     roleWord: [-6, (candidate) => hasTerm(candidate, 'titles', 'departmentSuffixes', 'businessFunctions')],
     prose: [-4, measureProse],
   },

@@ -45,6 +45,8 @@ export type Features<Context> = Record<
 >;
 
 export interface FieldModel {
+  /** A quick test that spares hopeless candidates the features. */
+  isEligible: (candidate: Candidate, context: SideContext) => boolean;
   /** The score of a candidate with no feature. Leaving the field empty scores 0. */
   bias: number;
   features: Features<SideContext>;

@@ -30,9 +30,10 @@ export const FIELD_MODELS: Record<TextFieldKey, FieldModel> = {
   department: DEPARTMENT_MODEL,
 };
 
-const CANDIDATES_PER_FIELD = 10;
+const CANDIDATES_PER_FIELD = 8;
 const MIN_CANDIDATE_SCORE = -7;
-const BEAM_WIDTH = 100;
+const BEAM_WIDTH = 60;
+const MAX_SCORE_DEFICIT = 14;
 
 const COMMON_RELATIONS: Features<Selection> = {
   // Both neighbours paid for the cut between them, although a cut that leaves no text over is the likelier kind.
@@ -49,37 +50,56 @@ const COMMON_RELATIONS: Features<Selection> = {
   ],
 };
 
-function extendHypotheses(
-  hypotheses: Hypothesis[],
-  fieldKey: TextFieldKey,
-  candidates: Candidate[],
-  context: SideContext,
-): Hypothesis[] {
-  const model = FIELD_MODELS[fieldKey];
-  const features = { ...COMMON_FEATURES, ...model.features };
-  const relations = { ...COMMON_RELATIONS, ...model.relations };
-  const options = candidates
-    .map((candidate) => ({ candidate, score: model.bias + sumFeatures(features, candidate, context) }))
-    .filter(({ score }) => score > MIN_CANDIDATE_SCORE)
-    .sort((first, second) => second.score - first.score)
-    .slice(0, CANDIDATES_PER_FIELD);
-  const extensions = hypotheses.flatMap(({ selection, score }) =>
-    options
-      .filter(({ candidate }) => !Object.values(selection).some((other) => hasOverlap(candidate, other)))
-      .map((option) => ({
-        selection: { ...selection, [fieldKey]: option.candidate },
-        score: score + option.score + sumFeatures(relations, option.candidate, selection),
-      })),
-  );
-  return [...hypotheses, ...extensions].sort((first, second) => second.score - first.score).slice(0, BEAM_WIDTH);
+interface Option {
+  candidate: Candidate;
+  score: number;
+}
+
+/** Returns the best `items` in order, without those that are too far behind to affect a probability. */
+function selectBest<Item extends { score: number }>(items: Item[], maxCount: number): Item[] {
+  const best = items.sort((first, second) => second.score - first.score).slice(0, maxCount);
+  return best.filter(({ score }) => score > (best[0]?.score ?? 0) - MAX_SCORE_DEFICIT);
+}
+
+function rankOptions(options: Option[], model: FieldModel, context: SideContext): Option[] {
+  const scoredOptions = options
+    .filter(({ candidate }) => model.isEligible(candidate, context))
+    .map(({ candidate, score }) => ({
+      candidate,
+      score: score + model.bias + sumFeatures(model.features, candidate, context),
+    }));
+  return selectBest(scoredOptions, CANDIDATES_PER_FIELD).filter(({ score }) => score > MIN_CANDIDATE_SCORE);
+}
+
+function extendHypothesis({ selection, score }: Hypothesis, fieldKey: TextFieldKey, options: Option[]): Hypothesis[] {
+  const selectedCandidates = Object.values(selection);
+  return options
+    .filter(({ candidate }) => !selectedCandidates.some((other) => hasOverlap(candidate, other)))
+    .map(({ candidate, score: candidateScore }) => ({
+      selection: { ...selection, [fieldKey]: candidate },
+      score:
+        score +
+        candidateScore +
+        sumFeatures(COMMON_RELATIONS, candidate, selection) +
+        sumFeatures(FIELD_MODELS[fieldKey].relations, candidate, selection),
+    }));
 }
 
 /** Beam search for the assignments with the highest total score. Returns at least one, best first. */
 export function searchHypotheses(candidates: Candidate[], context: SideContext): Hypothesis[] {
-  return TEXT_FIELD_KEYS.reduce<Hypothesis[]>(
-    (hypotheses, fieldKey) => extendHypotheses(hypotheses, fieldKey, candidates, context),
-    [{ selection: {}, score: 0 }],
-  );
+  const allOptions = candidates.map((candidate) => ({
+    candidate,
+    score: sumFeatures(COMMON_FEATURES, candidate, context),
+  }));
+  let hypotheses: Hypothesis[] = [{ selection: {}, score: 0 }];
+  for (const fieldKey of TEXT_FIELD_KEYS) {
+    const options = rankOptions(allOptions, FIELD_MODELS[fieldKey], context);
+    hypotheses = selectBest(
+      hypotheses.flatMap((hypothesis) => [hypothesis, ...extendHypothesis(hypothesis, fieldKey, options)]),
+      BEAM_WIDTH,
+    );
+  }
+  return hypotheses;
 }
 
 /** Returns the probability of each choice for `fieldKey` under a softmax of the scores. `undefined` is "no value". */

@@ -1,7 +1,7 @@
-import { toRomaji } from 'wanakana';
 import { matchDomainName, matchMailbox } from '../crossChecks';
+import { getNameWords, isWordOf, KANA_ONLY, romanizeName } from '../personNames';
 import { getSizeRatio } from '../text/geometry';
-import { endsWithTerm, findTerms, getCoverage, hasTerm, startsWithTerm, tagText } from '../vocabulary/terms';
+import { endsWithTerm, getCoverage, hasTerm, startsWithTerm } from '../vocabulary/terms';
 import type { Candidate } from './candidates';
 import {
   countLineBreaks,
@@ -22,21 +22,6 @@ const KANJI_NAME =
   /^\p{Script=Han}[\p{Script=Han}ヶケノ]{0,3}(?:\p{Script=Han}{1,2}|[\p{Script=Hiragana}\p{Script=Katakana}ー]{2,4}\p{Script=Han}?)$/u;
 const KANA_NAME =
   /^[\p{Script=Hiragana}\p{Script=Katakana}ー]{2,8}[\s・]+[\p{Script=Han}\p{Script=Hiragana}\p{Script=Katakana}ー・]{1,10}$/u;
-export const KANA_ONLY = /^[\p{Script=Hiragana}\p{Script=Katakana}ー・\s]+$/u;
-
-function isWordOf(word: string, category: 'honorifics' | 'postNominals' | 'particles'): boolean {
-  return [word, word.replaceAll('.', '')].some((spelling) => getCoverage(tagText(spelling), category) === 1);
-}
-
-/** Returns the words of a Latin name without its honorifics and post-nominals. */
-export function getNameWords(text: string): string[] {
-  const words = text
-    .replace(/(?<=\S\s+\S+)(?:,\s*(?:\p{Lu}\p{Ll}{0,2}\.?){2,5}®?|,?\s[JS]r\.?)+$/u, '')
-    .split(/[\s,]+/);
-  while (words.length > 1 && isWordOf(words[0] ?? '', 'honorifics')) words.shift();
-  while (words.length > 2 && isWordOf(words.at(-1) ?? '', 'postNominals')) words.pop();
-  return words;
-}
 
 function hasLatinNameShape({ text, isCjk }: Candidate): boolean {
   if (isCjk || /\d/.test(text)) return false;
@@ -58,14 +43,7 @@ function measureCjkFamilyName(candidate: Candidate, { language }: SideContext): 
   return Number(isChineseName) * (language === 'zh' ? 1 : 0.2);
 }
 
-/** Returns the Latin spelling of a name as far as it is known: of a name in kanji, only the family name. */
-export function romanizeName(text: string): string {
-  const familyName = findTerms(tagText(text), 'japaneseFamilyNames').findLast(({ start }) => start === 0);
-  return familyName?.reading ?? (KANA_ONLY.test(text) ? toRomaji(text) : getNameWords(text).join(' '));
-}
-
-function measureMailboxMatch({ text, tokens }: Candidate, { mailboxes }: SideContext): number {
-  if (tokens.length > 12) return 0;
+function measureMailboxMatch({ text }: Candidate, { mailboxes }: SideContext): number {
   return Math.max(0, ...mailboxes.map((mailbox) => matchMailbox(romanizeName(text), mailbox)));
 }
 
@@ -83,6 +61,7 @@ const OTHER_FIELD_FEATURES: Features<SideContext> = {
 };
 
 export const NAME_MODEL: FieldModel = {
+  isEligible: ({ phrases, tokens }) => phrases.length <= 2 && tokens.length <= 16,
   bias: -3.5,
   features: {
     ...OTHER_FIELD_FEATURES,
@@ -130,6 +109,8 @@ export const NAME_MODEL: FieldModel = {
 
 /** Furigana or a romanisation beside a name in kanji. */
 export const NAME_READING_MODEL: FieldModel = {
+  isEligible: ({ phrases, text }, { language }) =>
+    language !== 'en' && phrases.length === 1 && !/[\p{Script=Han}\d]/u.test(text),
   bias: -7.5,
   features: {
     ...OTHER_FIELD_FEATURES,
@@ -137,11 +118,8 @@ export const NAME_READING_MODEL: FieldModel = {
     hiragana: [2, ({ text }) => /^[\p{Script=Hiragana}\s]+$/u.test(text)],
     latinNameShape: [5, hasLatinNameShape],
     knownName: [3, (candidate) => !candidate.isCjk && hasTerm(candidate, 'givenNames', 'familyNames')],
-    spelledByMailbox: [
-      4,
-      (candidate, context) => !/\p{Script=Han}/u.test(candidate.text) && measureMailboxMatch(candidate, context),
-    ],
-    lineBreaks: [-5, countLineBreaks],
+    spelledByMailbox: [4, measureMailboxMatch],
+
     spansColumnGap: [0.5, ({ text }) => KANA_ONLY.test(text) && text.includes('\t')],
   },
   relations: {

@@ -60,6 +60,7 @@ const OTHER_FIELD_FEATURES: Features<SideContext> = {
 };
 
 export const TITLE_MODEL: FieldModel = {
+  isEligible: ({ phrases }) => phrases.length <= 2,
   bias: -3,
   features: {
     ...OTHER_FIELD_FEATURES,
@@ -97,10 +98,12 @@ export const TITLE_MODEL: FieldModel = {
 };
 
 export const DEPARTMENT_MODEL: FieldModel = {
+  isEligible: ({ phrases }) => phrases.length <= 3,
   bias: -3.5,
   features: {
     ...OTHER_FIELD_FEATURES,
     unitName: [6.5, isUnitName],
+    onlyUnitWord: [-5, (candidate) => getCoverage(candidate, 'departmentUnits') === 1],
     businessFunction: [1.5, (candidate) => hasTerm(candidate, 'businessFunctions')],
     onlyBusinessFunctions: [
       2,

@@ -1,4 +1,5 @@
 import type { OcrLine } from '../../types';
+import { correctSpelling } from '../repair/spelling';
 import { getExtent, getOrientedExtent, getSizeRatio, type Extent } from './geometry';
 import { createSegment, joinSegments, type Segment } from './segments';
 import { restoreSpacing } from './spacing';
@@ -22,7 +23,7 @@ function readLine(line: OcrLine, lineIndex: number): Segment {
     lineIndex,
     characterIndex,
   }));
-  return createSegment(restoreSpacing(characters));
+  return createSegment(restoreSpacing(correctSpelling(characters)));
 }
 
 function getGap(first: Extent, second: Extent): number {

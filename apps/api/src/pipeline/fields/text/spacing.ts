@@ -28,7 +28,9 @@ export function restoreSpacing(characters: SourceCharacter[]): SourceCharacter[]
     const previous = printed[index - 1];
     if (!previous) return [character];
     const pitch = character.center - previous.center;
-    const space = character.characterIndex > previous.characterIndex + 1 && characters[character.characterIndex - 1];
+    const space = characters
+      .slice(previous.characterIndex + 1, character.characterIndex)
+      .find(({ text }) => text !== '');
     if (minWordPitch !== undefined) {
       return pitch > minWordPitch ? [createSeparator(character, ' '), character] : [character];
     }

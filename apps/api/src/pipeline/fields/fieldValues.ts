@@ -1,0 +1,41 @@
+import { isValidFieldValue, normalizeFieldValue, PHONE_FIELD_KEYS, type FieldKey } from '@deckle/shared';
+import { parsePhoneNumberFromString } from 'libphonenumber-js/max';
+import { parse as parseHostname } from 'tldts';
+import { formatEmailAddress, formatUrl } from './contacts/internetAddresses';
+import { formatPhoneNumber } from './contacts/phoneNumbers';
+import type { CardLocale } from './locale';
+import { CJK_CLASS } from './text/scripts';
+
+const SPACE_BESIDE_CJK = new RegExp(` (?=[${CJK_CLASS}])|(?<=[${CJK_CLASS}]) `, 'gu');
+
+export function isPhoneField(fieldKey: FieldKey): boolean {
+  return PHONE_FIELD_KEYS.some((key) => key === fieldKey);
+}
+
+/** Returns the stored form of the printed `text`. It may be invalid. */
+export function formatValue(fieldKey: FieldKey, text: string): string {
+  const format = isPhoneField(fieldKey)
+    ? formatPhoneNumber
+    : { email: formatEmailAddress, website: formatUrl }[String(fieldKey)];
+  return normalizeFieldValue(fieldKey, format ? format(text.trim()) : text.replaceAll('\t', ' '));
+}
+
+/** Stricter than `isValidFieldValue`: a number must be in a numbering plan, and a domain under a public suffix. */
+export function isWellFormed(fieldKey: FieldKey, value: string, { country }: CardLocale): boolean {
+  if (!isValidFieldValue(fieldKey, value)) return false;
+  if (isPhoneField(fieldKey)) return parsePhoneNumberFromString(value, country)?.isPossible() ?? true;
+  if (fieldKey !== 'email' && fieldKey !== 'website') return true;
+  const { isIcann, publicSuffix } = parseHostname(value);
+  return /^[\w.+@:/~%?=&#-]+$/.test(value) && (isIcann === true || publicSuffix === 'example');
+}
+
+/** Returns the part of `value` that matters to its owner: not case, punctuation or the spacing of numbers and CJK. */
+export function toComparisonForm(fieldKey: FieldKey, value: string): string {
+  const text = value.toLowerCase();
+  if (isPhoneField(fieldKey)) return text.replace(/\(0\)|\D/g, '');
+  if (fieldKey === 'email' || fieldKey === 'website') return text.replace(/^https?:\/\/(?:www\.)?|\/$/g, '');
+  return text
+    .replace(/[^\p{L}\p{N}]+/gu, ' ')
+    .replace(SPACE_BESIDE_CJK, '')
+    .trim();
+}
