@@ -29,7 +29,7 @@ export interface OcrCharacter {
   confidence: number;
   /** Approximate centre along the reading direction in image pixels: x, or y in a vertical line. */
   center: number;
-  /** Other plausible readings, most probable first. */
+  /** Other plausible readings, most probable first. One may be empty, or have a further character that was missed. */
   alternatives?: { text: string; confidence: number }[];
 }
 
@@ -41,7 +41,7 @@ export interface OcrLine {
   confidence: number;
   box: Box;
   isVertical: boolean;
-  /** The readings of the individual recognisers, where they differ from `text`. */
+  /** Other plausible readings of the whole line, most probable first. */
   alternativeTexts: string[];
 }
 
@@ -52,6 +52,9 @@ export interface OcrPage {
 }
 
 export interface OcrEngine {
+  /** A quick, coarse search for lines of text at any angle. The first side of each quad runs along its line. */
+  locateText(image: RasterImage): Promise<Quad[]>;
+  /** Reads a rectified page, which may be rotated by any multiple of 90 degrees. */
   recognizePage(image: RasterImage): Promise<OcrPage>;
   close(): Promise<void>;
 }

@@ -1,14 +1,13 @@
 import sharp from 'sharp';
 import type { RasterImage } from '../types';
+import { openRaster } from './raster';
 
 const CARD_JPEG_QUALITY = 88;
 const THUMBNAIL_SIDE_LENGTH = 320;
 const THUMBNAIL_JPEG_QUALITY = 75;
 
-export function encodeJpeg({ data, width, height }: RasterImage): Promise<Buffer> {
-  return sharp(data, { raw: { width, height, channels: 3 } })
-    .jpeg({ quality: CARD_JPEG_QUALITY })
-    .toBuffer();
+export function encodeJpeg(image: RasterImage, quality = CARD_JPEG_QUALITY): Promise<Buffer> {
+  return openRaster(image).jpeg({ quality }).toBuffer();
 }
 
 /** Returns a JPEG whose longer side is at most 320 pixels. */

@@ -1,0 +1,78 @@
+import type { Quad, RasterImage } from '../../types';
+import { computeArea, computeCenter, computeSkew, containsPoint, expandQuad } from '../geometry';
+import { warpQuad } from '../raster';
+import { isBoxOnScan } from './chooseOutline';
+import { isCardShaped, type OutlineCandidate } from './findOutlineCandidates';
+
+const MIN_QUALITY = 0.55;
+const MIN_SUPPORT = 0.78;
+const MIN_AREA_FRACTION = 0.015;
+/** Cards are all about one size. Perspective accounts for most of this ratio to the median card's area. */
+const MAX_AREA_RATIO = 1.7;
+const MAX_CANDIDATE_COUNT = 120;
+const PRINT_SAMPLE_LENGTH = 96;
+const MIN_PRINT_CONTRAST = 12;
+const MIN_PRINT_FRACTION = 0.008;
+/** A design with more card-shaped, equal boxes than this is less likely than a scan of several cards. */
+const MAX_BOX_COUNT = 4;
+
+/** Tells whether `quad` holds fine detail. A gap between cards, a tile or a blank panel does not. */
+function hasPrint(photo: RasterImage, quad: Quad): boolean {
+  const size = { width: PRINT_SAMPLE_LENGTH, height: PRINT_SAMPLE_LENGTH };
+  const { data } = warpQuad(photo, expandQuad(quad, -0.06), size);
+  const rowLength = 3 * size.width;
+  let detailCount = 0;
+  for (let offset = rowLength; offset < data.length - rowLength; offset++) {
+    const curvature = 2 * data[offset]! - data[offset - rowLength]! - data[offset + rowLength]!;
+    if (Math.abs(curvature) > MIN_PRINT_CONTRAST) detailCount++;
+  }
+  return detailCount > MIN_PRINT_FRACTION * data.length;
+}
+
+function isOverlapping(first: Quad, second: Quad): boolean {
+  const reachesInto = (quad: Quad, other: Quad): boolean =>
+    [computeCenter(quad), ...expandQuad(quad, -0.12)].some((point) => containsPoint(other, point));
+  return reachesInto(first, second) || reachesInto(second, first);
+}
+
+function rateCard({ quad, quality, support }: OutlineCandidate): number {
+  return quality * support ** 2 * computeArea(quad) ** 0.5;
+}
+
+/** Greedily collects the best candidates of about `area` that do not overlap. */
+function collectLayout(candidates: OutlineCandidate[], area: number): OutlineCandidate[] {
+  const layout: OutlineCandidate[] = [];
+  for (const candidate of candidates) {
+    const hasSimilarArea = Math.abs(Math.log(computeArea(candidate.quad) / area)) < Math.log(MAX_AREA_RATIO);
+    if (hasSimilarArea && !layout.some(({ quad }) => isOverlapping(quad, candidate.quad))) layout.push(candidate);
+  }
+  return layout;
+}
+
+function isBoxOnCard(box: Quad, card: Quad): boolean {
+  const isParallel = Math.abs(computeSkew(box) - computeSkew(card)) < 0.08;
+  return isParallel && box.every((corner) => containsPoint(expandQuad(card, -0.015), corner));
+}
+
+/** Chooses the set of equal-sized, separate cards that best explains the edges of `photo`. */
+export function chooseSeparateCards(allCandidates: OutlineCandidate[], photo: RasterImage): Quad[] {
+  const candidates = allCandidates
+    .filter(
+      ({ quality, support, elongation }) =>
+        quality >= MIN_QUALITY && support >= MIN_SUPPORT && isCardShaped(elongation),
+    )
+    .filter(({ quad }) => computeArea(quad) >= MIN_AREA_FRACTION * photo.width * photo.height)
+    .slice(0, MAX_CANDIDATE_COUNT)
+    .filter(({ quad }) => hasPrint(photo, quad))
+    .sort((first, second) => rateCard(second) - rateCard(first));
+  const rateLayout = (layout: OutlineCandidate[]): number => layout.reduce((sum, card) => sum + rateCard(card), 0);
+  const cards = candidates
+    .map(({ quad }) => collectLayout(candidates, computeArea(quad)))
+    .reduce((best, layout) => (rateLayout(layout) > rateLayout(best) ? layout : best), [])
+    .map(({ quad }) => quad);
+
+  if (cards.length > MAX_BOX_COUNT) return cards;
+  if (cards.every((card) => isBoxOnScan(card, photo))) return [];
+  const enclosingCard = candidates.find(({ quad }) => cards.every((card) => isBoxOnCard(card, quad)));
+  return enclosingCard ? [enclosingCard.quad] : cards;
+}

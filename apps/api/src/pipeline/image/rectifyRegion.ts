@@ -1,0 +1,33 @@
+import type { Quad, RasterImage } from '../types';
+import { computeDistance, estimateAspectRatio, scaleQuad } from './geometry';
+import { decodePhoto, warpQuad } from './raster';
+
+const MIN_CARD_LENGTH = 1000;
+const MAX_CARD_LENGTH = 1600;
+/** Lines are sampled from the rectified card again, and a finer grid keeps the second sampling from adding blur. */
+const OVERSAMPLING = 1.3;
+
+/** The long side, in pixels, at which a photo is decoded first. libjpeg halves a 12-megapixel photo as it decodes. */
+export const PREVIEW_LENGTH = 2000;
+
+function measureLongestSide([a, b, c, d]: Quad): number {
+  return Math.max(computeDistance(a, b), computeDistance(b, c), computeDistance(c, d), computeDistance(d, a));
+}
+
+/**
+ * Returns the front view of `region`, which refers to `preview`, a reduced decoding of `jpeg`. If the region is small
+ * there, `jpeg` is decoded again at a higher resolution.
+ */
+export async function rectifyRegion(jpeg: Buffer, preview: RasterImage, region: Quad): Promise<RasterImage> {
+  const regionLength = measureLongestSide(region);
+  const hasLostDetail = Math.max(preview.width, preview.height) === PREVIEW_LENGTH && regionLength < MIN_CARD_LENGTH;
+  const photo = hasLostDetail
+    ? await decodePhoto(jpeg, Math.round((PREVIEW_LENGTH * MAX_CARD_LENGTH) / regionLength))
+    : preview;
+  const scale = photo.width / preview.width;
+  const length = Math.max(MIN_CARD_LENGTH, Math.min(MAX_CARD_LENGTH, OVERSAMPLING * scale * regionLength));
+  const aspectRatio = estimateAspectRatio(region, preview);
+  const width = Math.ceil(length * Math.min(1, aspectRatio));
+  const height = Math.ceil(length / Math.max(1, aspectRatio));
+  return warpQuad(photo, scaleQuad(region, scale), { width, height });
+}

@@ -1,0 +1,74 @@
+import { rotateImage } from '../image/raster';
+import { traceStage } from '../traceStage';
+import type { OcrEngine, OcrPage, RasterImage } from '../types';
+import { fitRegionToInk } from './detection/fitRegionToInk';
+import { mergeRegions } from './detection/mergeRegions';
+import { loadTextDetector } from './detection/textDetector';
+import { getRegionQuad, type TextRegion } from './detection/textRegion';
+import { findRotation, selectVotingRegions } from './findRotation';
+import { loadBackbone } from './recognition/backbone';
+import { decodeLine, type DecodedLine } from './recognition/decodeLine';
+import { loadHanClassifier } from './recognition/hanClassifier';
+import { loadLineReader, type Framing, type LinePass } from './recognition/lineReader';
+import { resolveLines } from './recognition/resolveLines';
+
+const LOCATION_PIXEL_COUNT = 120_000;
+const DETECTION_PIXEL_COUNT = 380_000;
+const FIRST_FRAMING: Framing = { inkHeight: 30, stretch: 1, endMargin: 0.25 };
+const SECOND_FRAMING: Framing = { inkHeight: 34, stretch: 1.1, endMargin: 0.4 };
+/** A line whose best reading is less probable than this is read again. */
+const SECOND_PASS_THRESHOLD = 0.7;
+
+interface Page {
+  image: RasterImage;
+  regions: TextRegion[];
+  /** The first passes that have already run, to find the rotation. */
+  firstPasses: Map<TextRegion, LinePass>;
+}
+
+/** Loads the models, all from local files. The engine runs on the calling thread. */
+export async function createOcrEngine(): Promise<OcrEngine> {
+  const detector = await loadTextDetector();
+  const backbone = await loadBackbone();
+  const reader = await loadLineReader(backbone);
+  const hanClassifier = await loadHanClassifier(backbone.dictionary);
+
+  async function detectPage(image: RasterImage): Promise<Page> {
+    const regions = mergeRegions(await detector.detectRegions(image, DETECTION_PIXEL_COUNT))
+      .map((region) => fitRegionToInk(image, region))
+      .sort((first, second) => first.center[1] - second.center[1]);
+    return { image, regions, firstPasses: new Map() };
+  }
+
+  function runFirstPass(image: RasterImage, region: TextRegion): Promise<LinePass> {
+    return traceStage('read', () => reader.readLine(image, region, FIRST_FRAMING));
+  }
+
+  async function recognizeLine({ image, firstPasses }: Page, region: TextRegion): Promise<DecodedLine> {
+    const firstPass = firstPasses.get(region) ?? (await runFirstPass(image, region));
+    const passes = [firstPass];
+    if ((firstPass.readings[0]?.probability ?? 0) < SECOND_PASS_THRESHOLD) {
+      passes.push(await traceStage('reread', () => reader.readLine(image, region, SECOND_FRAMING)));
+    }
+    return traceStage('combine', () => decodeLine(region, passes, hanClassifier));
+  }
+
+  async function recognizePage(image: RasterImage): Promise<OcrPage> {
+    let page = await traceStage('detect', () => detectPage(image));
+    for (const region of selectVotingRegions(page.regions))
+      page.firstPasses.set(region, await runFirstPass(image, region));
+    const rotation = findRotation(page.firstPasses);
+    if (rotation !== 0) page = await traceStage('detect', async () => detectPage(await rotateImage(image, rotation)));
+    const lines: DecodedLine[] = [];
+    for (const region of page.regions) lines.push(await recognizeLine(page, region));
+    return { rotation, lines: resolveLines(lines) };
+  }
+
+  return {
+    locateText: async (image) => (await detector.detectRegions(image, LOCATION_PIXEL_COUNT)).map(getRegionQuad),
+    recognizePage,
+    close: async () => {
+      await Promise.all([detector, backbone, reader, hanClassifier].map((model) => model.close()));
+    },
+  };
+}

@@ -1,0 +1,63 @@
+import { computeBounds } from '../../image/geometry';
+import { convertToLocalPoint, getRegionQuad, isColumn, resizeRegion, type TextRegion } from './textRegion';
+
+/** Gaps are in units of the line's thickness. The pieces of a letter-spaced name may be much further apart. */
+const MAX_WORD_GAP = 0.6;
+const MAX_CHARACTER_GAP = 2.2;
+const MAX_THICKNESS_RATIO = 1.6;
+const MAX_OFFSET = 0.3;
+
+interface Merge {
+  pieces: TextRegion[];
+  merged: TextRegion;
+  cost: number;
+}
+
+function isSingleCharacter({ length, thickness }: TextRegion): boolean {
+  return length < 1.45 * thickness;
+}
+
+/** Returns `region` as a row or as a column. Only a single character can be either. */
+function orientRegion(region: TextRegion, asColumn: boolean): TextRegion | undefined {
+  if (isColumn(region) === asColumn) return region;
+  if (!isSingleCharacter(region)) return undefined;
+  return { ...region, angle: asColumn ? Math.PI / 2 : 0, length: region.thickness, thickness: region.length };
+}
+
+function proposeMerge(pieces: TextRegion[], asColumn: boolean): Merge | undefined {
+  const oriented = pieces.flatMap((piece) => orientRegion(piece, asColumn) ?? []);
+  const [shorter, longer] = oriented.sort((first, second) => first.length - second.length);
+  if (!shorter || !longer) return undefined;
+  const thickness = Math.max(shorter.thickness, longer.thickness);
+  const axis = longer.length > 5 * longer.thickness ? longer : { ...longer, angle: asColumn ? Math.PI / 2 : 0 };
+  const [along, across] = convertToLocalPoint(axis, shorter.center);
+  const gap = (Math.abs(along) - (shorter.length + longer.length) / 2) / thickness;
+  const isLetterSpaced = isSingleCharacter(shorter) && longer.length < 9 * thickness;
+  if (gap > (isLetterSpaced ? MAX_CHARACTER_GAP : MAX_WORD_GAP) || Math.abs(across) > MAX_OFFSET * thickness)
+    return undefined;
+  if (thickness > MAX_THICKNESS_RATIO * Math.min(shorter.thickness, longer.thickness)) return undefined;
+
+  const [start, , end] = computeBounds(
+    oriented.flatMap(getRegionQuad).map((point) => convertToLocalPoint(axis, point)),
+  );
+  const share = shorter.length / (shorter.length + longer.length);
+  const halfThickness = (longer.thickness + share * (shorter.thickness - longer.thickness)) / 2;
+  const merged = resizeRegion(axis, [start, share * across - halfThickness, end, share * across + halfThickness]);
+  return { pieces, merged, cost: gap };
+}
+
+function mergeInDirection(regions: TextRegion[], asColumn: boolean): TextRegion[] {
+  const [best] = regions
+    .flatMap((first, index) =>
+      regions.slice(index + 1).flatMap((second) => proposeMerge([first, second], asColumn) ?? []),
+    )
+    .sort((first, second) => first.cost - second.cost);
+  if (!best) return regions;
+  return mergeInDirection([...regions.filter((region) => !best.pieces.includes(region)), best.merged], asColumn);
+}
+
+/** Joins the words, and the widely spaced characters, that the detector returns as separate regions. */
+export function mergeRegions(regions: TextRegion[]): TextRegion[] {
+  const hasColumns = regions.some((region) => isColumn(region) && region.length > 3 * region.thickness);
+  return mergeInDirection(hasColumns ? mergeInDirection(regions, true) : regions, false);
+}

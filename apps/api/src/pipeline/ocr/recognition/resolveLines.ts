@@ -1,0 +1,102 @@
+import type { OcrCharacter, OcrLine } from '../../types';
+import { getRegionBox, isColumn } from '../detection/textRegion';
+import { HAN_PLACEHOLDER, UNREADABLE_CHARACTER } from './alphabet';
+import { sumByText, type WeightedText } from './compareReadings';
+import type { DecodedLine, Glyph } from './decodeLine';
+import { WRITING_SYSTEMS, type HanCandidate, type WritingSystem } from './hanClassifier';
+
+/** The frequency assumed for a character of another writing system. */
+const FOREIGN_FREQUENCY = 2e-7;
+/** Names use rare characters far more than running text does, so frequencies are flattened by this exponent. */
+const FREQUENCY_EXPONENT = 0.7;
+/** The log odds that each kana adds to Japanese. */
+const KANA_EVIDENCE = 3;
+const MIN_ALTERNATIVE_CONFIDENCE = 0.005;
+const MAX_ALTERNATIVE_COUNT = 4;
+const KANA = /[\p{sc=Hiragana}\p{sc=Katakana}〒]/u;
+const CJK = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ー]/u;
+
+function weighCandidates(candidates: HanCandidate[], writingSystem: WritingSystem): WeightedText[] {
+  return candidates.map(({ text, likelihood, frequencies }) => ({
+    text,
+    confidence: likelihood * (frequencies[writingSystem] + FOREIGN_FREQUENCY) ** FREQUENCY_EXPONENT,
+  }));
+}
+
+function sumConfidences(items: WeightedText[]): number {
+  return items.reduce((sum, { confidence }) => sum + confidence, 0);
+}
+
+function chooseWritingSystem(glyphs: Glyph[]): WritingSystem {
+  const rateGlyph = ({ text, hanCandidates }: Glyph, writingSystem: WritingSystem): number => {
+    if (text === HAN_PLACEHOLDER) return Math.log(sumConfidences(weighCandidates(hanCandidates, writingSystem)));
+    return writingSystem === 'japanese' && KANA.test(text) ? KANA_EVIDENCE : 0;
+  };
+  const ratePage = (writingSystem: WritingSystem): number =>
+    glyphs.reduce((sum, glyph) => sum + rateGlyph(glyph, writingSystem), 0);
+  return WRITING_SYSTEMS.reduce((best, other) => (ratePage(other) > ratePage(best) ? other : best));
+}
+
+function resolveGlyph(glyph: Glyph, writingSystem: WritingSystem): OcrCharacter {
+  const hanReadings = sumByText(weighCandidates(glyph.hanCandidates, writingSystem));
+  const hanTotal = sumConfidences(hanReadings);
+  const variants = sumByText(
+    glyph.variants.flatMap((variant) =>
+      variant.text === HAN_PLACEHOLDER
+        ? hanReadings.map(({ text, confidence }) => ({
+            text,
+            confidence: (variant.confidence * confidence) / hanTotal,
+          }))
+        : { ...variant, text: variant.text.replaceAll(HAN_PLACEHOLDER, hanReadings[0]?.text ?? UNREADABLE_CHARACTER) },
+    ),
+  );
+  const text = glyph.text === HAN_PLACEHOLDER ? hanReadings[0]!.text : glyph.text;
+  const confidence =
+    text === UNREADABLE_CHARACTER ? 0 : (variants.find((variant) => variant.text === text)?.confidence ?? 0);
+  const alternatives = variants
+    .filter((variant) => variant.text !== text && variant.confidence >= MIN_ALTERNATIVE_CONFIDENCE)
+    .slice(0, MAX_ALTERNATIVE_COUNT);
+  return {
+    text,
+    confidence: Math.min(1, confidence),
+    center: glyph.center,
+    ...(alternatives.length > 0 && { alternatives }),
+  };
+}
+
+function restoreKatakanaDot(character: OcrCharacter, index: number, characters: OcrCharacter[]): OcrCharacter {
+  const isBesideCjk = [characters[index - 1], characters[index + 1]].some((neighbor) => CJK.test(neighbor?.text ?? ''));
+  return character.text === '·' && isBesideCjk ? { ...character, text: '・' } : character;
+}
+
+function listAlternativeTexts(characters: OcrCharacter[]): string[] {
+  const texts = characters.map(({ text }) => text);
+  const lineVariants = characters.flatMap(({ alternatives = [] }, index) =>
+    alternatives.map(({ text, confidence }) => ({ text: texts.with(index, text).join(''), confidence })),
+  );
+  return sumByText(lineVariants)
+    .filter(({ confidence }) => confidence > 0.1)
+    .slice(0, MAX_ALTERNATIVE_COUNT)
+    .map(({ text }) => text);
+}
+
+/** Finishes the lines of one page. Whether it is Japanese or Chinese decides between similar Han characters. */
+export function resolveLines(lines: DecodedLine[]): OcrLine[] {
+  const writingSystem = chooseWritingSystem(lines.flatMap(({ glyphs }) => glyphs));
+  return lines.flatMap(({ region, glyphs }) => {
+    const isInked = ({ text }: Glyph): boolean => text !== ' ';
+    if (!glyphs.some(isInked)) return [];
+    const characters = glyphs
+      .slice(glyphs.findIndex(isInked), glyphs.findLastIndex(isInked) + 1)
+      .map((glyph) => resolveGlyph(glyph, writingSystem))
+      .map(restoreKatakanaDot);
+    return {
+      text: characters.map(({ text }) => text).join(''),
+      characters,
+      confidence: characters.reduce((product, { confidence }) => product * confidence, 1),
+      box: getRegionBox(region),
+      isVertical: isColumn(region),
+      alternativeTexts: listAlternativeTexts(characters),
+    };
+  });
+}
