@@ -2,9 +2,12 @@ import type { ExpoConfig } from 'expo/config';
 import { AndroidConfig, withGradleProperties } from 'expo/config-plugins';
 
 const APP_IDENTIFIER = process.env.APP_IDENTIFIER ?? 'app.deckle.cards';
+const BUILD_NUMBER = process.env.APP_BUILD_NUMBER ?? '1';
 const INK_GREEN = '#143D33';
 /** Android's default of 6 MB holds only a few thousand cached cards. */
 const ASYNC_STORAGE_SIZE_MB = 512;
+/** Each dot matches one character of the slug, so the card's vCard and photo stay with the browser. */
+const ONLINE_CARD_PATH_PATTERN = '/c/..........';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL;
 /** The host whose online card links open the app. Both platforms verify such links over HTTPS only. */
@@ -34,6 +37,7 @@ const config: ExpoConfig = {
   locales: { en: { ios: permissionTexts.en }, ja: { ios: permissionTexts.ja } },
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
+    buildNumber: BUILD_NUMBER,
     supportsTablet: true,
     associatedDomains: linkHost ? [`applinks:${linkHost}`] : [],
     infoPlist: { CFBundleAllowMixedLocalizations: true },
@@ -41,6 +45,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APP_IDENTIFIER,
+    versionCode: Number(BUILD_NUMBER),
     allowBackup: false,
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
@@ -55,7 +60,7 @@ const config: ExpoConfig = {
             action: 'VIEW',
             autoVerify: true,
             category: ['BROWSABLE', 'DEFAULT'],
-            data: [{ scheme: 'https', host: linkHost, pathPrefix: '/c/' }],
+            data: [{ scheme: 'https', host: linkHost, pathPattern: ONLINE_CARD_PATH_PATTERN }],
           },
         ]
       : [],

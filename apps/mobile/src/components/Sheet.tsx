@@ -33,6 +33,8 @@ export function Sheet({ isPadded = false, ...props }: ModalProps & { isPadded?: 
   return (
     <Overlay label={title} onClose={onClose}>
       <Backdrop onPress={onClose} />
+      {/* Takes a browser's initial focus, which would otherwise scroll to the sheet while it slides in. */}
+      <View tabIndex={-1} />
       <BottomSheet
         accessible={false}
         accessibilityRole={null}

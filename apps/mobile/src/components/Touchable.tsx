@@ -36,7 +36,7 @@ export function Touchable({ style, feedback = 'background', role = 'button', ...
 const useStyles = createStyles(({ colors }) => ({
   backgroundHovered: { backgroundColor: colors.hovered },
   backgroundPressed: { backgroundColor: colors.pressed },
-  opacityHovered: { opacity: 0.92 },
+  opacityHovered: { opacity: 0.96 },
   opacityPressed: { opacity: 0.7 },
   disabled: { opacity: 0.45 },
 }));

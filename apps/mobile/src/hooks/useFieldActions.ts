@@ -1,9 +1,8 @@
-import type { FieldKey } from '@deckle/shared';
+import { getFieldUrl, type FieldKey } from '@deckle/shared';
 import { setStringAsync } from 'expo-clipboard';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { useToast } from '../components/Toast';
-import { getFieldUrl } from '../lib/cardPresentation';
 
 interface FieldActions {
   copyText: (text: string) => void;

@@ -4,12 +4,25 @@ import { cardDetail } from './messages/cardDetail';
 import { cards } from './messages/cards';
 import { common } from './messages/common';
 import { exchange } from './messages/exchange';
+import { experts } from './messages/experts';
 import { profile } from './messages/profile';
 import { scan } from './messages/scan';
 import { settings } from './messages/settings';
 import { sharing } from './messages/sharing';
 
-export const namespaces = { auth, books, cardDetail, cards, common, exchange, sharing, profile, scan, settings };
+export const namespaces = {
+  auth,
+  books,
+  cardDetail,
+  cards,
+  common,
+  exchange,
+  sharing,
+  experts,
+  profile,
+  scan,
+  settings,
+};
 
 declare module 'i18next' {
   interface CustomTypeOptions {

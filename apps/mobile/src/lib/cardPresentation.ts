@@ -1,4 +1,4 @@
-import { FIELD_KEYS, isValidFieldValue, type CardSnapshot, type FieldKey } from '@deckle/shared';
+import { FIELD_KEYS, type CardSnapshot, type FieldKey } from '@deckle/shared';
 import { i18n } from '../i18n';
 
 /** Returns the name, else the company, else a label for a card that has no text yet. */
@@ -9,23 +9,6 @@ export function getCardTitle({ fields, status }: CardSnapshot): string {
 /** Returns the fields that operators are checking or that the owner should check. */
 export function getDoubtfulFieldKeys({ fieldStates }: CardSnapshot): FieldKey[] {
   return FIELD_KEYS.filter((fieldKey) => (fieldStates[fieldKey]?.verification ?? 'verified') !== 'verified');
-}
-
-/** Returns the URL that calls, mails or opens `value`, or undefined for a value that can only be copied. */
-export function getFieldUrl(fieldKey: FieldKey, value: string): string | undefined {
-  if (!isValidFieldValue(fieldKey, value)) return undefined;
-  switch (fieldKey) {
-    case 'phone':
-    case 'mobile':
-      // The "(0)" after a country code is a trunk prefix, which an international call omits.
-      return `tel:${value.replace(/(\+[\d)]+[ -]*)\(0\)/, '$1').replace(/[^\d+]/g, '')}`;
-    case 'email':
-      return `mailto:${value.split('@').map(encodeURIComponent).join('@')}`;
-    case 'website':
-      return value;
-    default:
-      return undefined;
-  }
 }
 
 export interface CardImageEntry {

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ComponentType, ReactElement } from 'react';
 import { Platform } from 'react-native';
+import { useMyCardOffer } from '../hooks/useMyCardOffer';
 import { BooksScreen } from '../screens/books/BooksScreen';
 import { CardBookScreen } from '../screens/cards/CardBookScreen';
 import { SettingsScreen } from '../screens/settings/SettingsScreen';
@@ -21,6 +22,7 @@ const TAB_SCREENS: Record<TabName, ComponentType> = {
 
 export function MainTabs(): ReactElement {
   const isDesktop = useIsDesktop();
+  useMyCardOffer();
   return (
     <Tab.Navigator
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'firstRoute'}

@@ -70,7 +70,11 @@ export function TransferSheet({ cards: initialCards, mode, onClose, onTransferre
       />
       <Column style={styles.footer}>
         <ErrorBanner error={transferCards.error} />
-        <Button label={t(`${mode}.submit`)} isLoading={transferCards.isPending} onPress={submitTransfer} />
+        <Button
+          label={t(`${mode}.submit`, { book: target.label })}
+          isLoading={transferCards.isPending}
+          onPress={submitTransfer}
+        />
       </Column>
     </Sheet>
   );

@@ -2,7 +2,7 @@ import { defineMessages } from '../defineMessages';
 
 export const auth = defineMessages({
   en: {
-    tagline: 'Photograph a business card. Never type one again.',
+    tagline: 'Photograph a business card.\nNever type one again.',
     benefits: {
       accuracy: 'Read by machine, checked by people',
       search: 'Search in English and Japanese, even offline',
@@ -51,7 +51,7 @@ export const auth = defineMessages({
     },
   },
   ja: {
-    tagline: '名刺は、撮るだけ。入力はもういりません。',
+    tagline: '名刺は、撮るだけ。\n入力はもういりません。',
     benefits: {
       accuracy: '自動認識と人の目で正確にデータ化',
       search: '日本語でも英語でも、オフラインでも検索',

@@ -60,13 +60,13 @@ export const cards = defineMessages({
     transfer: {
       move: {
         title: 'Move to a book',
-        submit: 'Move',
+        submit: 'Move to {{book}}',
         done: 'Moved to {{book}}',
         withoutMemos: 'Your memos stay private.',
       },
       copy: {
         title: 'Copy to a book',
-        submit: 'Copy',
+        submit: 'Copy to {{book}}',
         done: 'Copied to {{book}}',
         withoutMemos: 'Memos are not copied.',
       },
@@ -174,13 +174,13 @@ export const cards = defineMessages({
     transfer: {
       move: {
         title: '名刺帳に移動',
-        submit: '移動',
+        submit: '「{{book}}」に移動',
         done: '「{{book}}」に移動しました',
         withoutMemos: 'あなたのメモは非公開のままです。',
       },
       copy: {
         title: '名刺帳にコピー',
-        submit: 'コピー',
+        submit: '「{{book}}」にコピー',
         done: '「{{book}}」にコピーしました',
         withoutMemos: 'メモはコピーされません。',
       },

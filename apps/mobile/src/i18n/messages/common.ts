@@ -1,3 +1,4 @@
+import { FIELD_LABELS } from '@deckle/shared';
 import { defineMessages } from '../defineMessages';
 
 export const common = defineMessages({
@@ -26,20 +27,7 @@ export const common = defineMessages({
       hidePassword: 'Hide password',
     },
     tabs: { Cards: 'Cards', Books: 'Books', Experts: 'Experts', MyCard: 'My Card', Settings: 'Settings' },
-    fields: {
-      fullName: 'Name',
-      company: 'Company',
-      department: 'Department',
-      title: 'Job title',
-      phone: 'Phone',
-      mobile: 'Mobile',
-      email: 'E-mail',
-      address: 'Address',
-      website: 'Website',
-      fax: 'Fax',
-      nameReading: 'Name reading',
-      companyReading: 'Company reading',
-    },
+    fields: FIELD_LABELS.en,
     personalBook: 'Personal',
     cardCount_one: '{{count, number}} card',
     cardCount_other: '{{count, number}} cards',
@@ -91,20 +79,7 @@ export const common = defineMessages({
       hidePassword: 'パスワードを隠す',
     },
     tabs: { Cards: '名刺', Books: '名刺帳', Experts: '専門家', MyCard: 'マイ名刺', Settings: '設定' },
-    fields: {
-      fullName: '氏名',
-      company: '会社名',
-      department: '部署',
-      title: '役職',
-      phone: '電話',
-      mobile: '携帯電話',
-      email: 'メールアドレス',
-      address: '住所',
-      website: 'ウェブサイト',
-      fax: 'FAX',
-      nameReading: '氏名のふりがな',
-      companyReading: '会社名のふりがな',
-    },
+    fields: FIELD_LABELS.ja,
     personalBook: '個人',
     cardCount: '{{count, number}}枚',
     copied: 'コピーしました',

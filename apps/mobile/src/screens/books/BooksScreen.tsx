@@ -3,10 +3,10 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useCreateBook } from '../../api/books';
-import { Avatar, EmptyState, Fab, FAB_CLEARANCE, Screen, Section, SettingsRow } from '../../components';
+import { EmptyState, Fab, FAB_CLEARANCE, Screen, Section } from '../../components';
 import { BookNameDialog } from '../../components/books/BookNameDialog';
+import { BookTile } from '../../components/books/BookTile';
 import { OrganisationRow } from '../../components/books/OrganisationRow';
-import { useBookSummary } from '../../components/books/useBookSummary';
 import { FirstSyncGate, useSyncRefreshControl } from '../../components/Sync';
 import { useBooks } from '../../hooks/useBooks';
 import { useCurrentUser } from '../../hooks/useSession';
@@ -17,7 +17,6 @@ export function BooksScreen(): ReactElement {
   const { navigate } = useNavigation();
   const { orgId } = useCurrentUser();
   const books = useBooks();
-  const formatSummary = useBookSummary();
   const createBook = useCreateBook();
   const refreshControl = useSyncRefreshControl();
   const [isCreating, setIsCreating] = useState(false);
@@ -47,17 +46,9 @@ export function BooksScreen(): ReactElement {
           <OrganisationRow />
         </Section>
         {books.length > 0 ? (
-          <Section>
-            {books.map((book) => (
-              <SettingsRow
-                key={book.id}
-                leading={<Avatar icon="albums-outline" />}
-                title={book.name}
-                subtitle={formatSummary(book)}
-                onPress={() => navigate('Book', { bookId: book.id })}
-              />
-            ))}
-          </Section>
+          books.map((book) => (
+            <BookTile key={book.id} book={book} onPress={() => navigate('Book', { bookId: book.id })} />
+          ))
         ) : (
           <FirstSyncGate>
             <EmptyState icon="people-outline" title={t('empty.title')} message={t('empty.message')} />

@@ -1,4 +1,4 @@
-import { hasNameOrCompany, type FieldKey } from '@deckle/shared';
+import { CONTACT_FIELD_KEYS, hasNameOrCompany, type FieldKey } from '@deckle/shared';
 import { StackActions, useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +27,6 @@ import type { ScreenProps } from '../../navigation/types';
 import type { LocalCard } from '../../store/types';
 import { useIsDesktop } from '../../theme';
 
-const CONTACT_FIELD_KEYS: FieldKey[] = ['mobile', 'phone', 'email', 'website', 'address', 'fax'];
 const IDENTITY_FIELD_KEYS: FieldKey[] = ['fullName', 'nameReading', 'company', 'companyReading', 'department', 'title'];
 
 export function CardDetailScreen({ route }: ScreenProps<'CardDetail'>): ReactNode {

@@ -3,6 +3,7 @@ import Constants from 'expo-constants';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Screen, Section, SettingsRow, Text } from '../../components';
+import { LinkingConsentRow } from '../../components/profile/LinkingConsentRow';
 import { AccountSection } from '../../components/settings/AccountSection';
 import { AccountSwitchRow } from '../../components/settings/AccountSwitchRow';
 import { DisplaySection } from '../../components/settings/DisplaySection';
@@ -23,6 +24,7 @@ export function SettingsScreen(): ReactElement {
           title={t('operatorReview.title')}
           subtitle={t('operatorReview.description')}
         />
+        <LinkingConsentRow />
       </Section>
       <Section title={t('sections.notifications')}>
         <AccountSwitchRow

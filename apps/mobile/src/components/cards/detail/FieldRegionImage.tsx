@@ -7,7 +7,7 @@ import { createStyles } from '../../../theme';
 
 /** The context shown around the text, as a fraction of the region's shorter side. */
 const MARGIN_RATIO = 0.25;
-const MAX_HEIGHTS = { horizontal: 64, vertical: 200 };
+const MAX_HEIGHTS = { horizontal: 56, vertical: 200 };
 
 function toPercent(part: number, whole: number): DimensionValue {
   return `${(part / whole) * 100}%`;
@@ -50,7 +50,7 @@ const useStyles = createStyles(({ colors, radius }) => ({
     width: '100%',
     overflow: 'hidden',
     borderWidth: 1,
-    borderRadius: radius.sm,
+    borderRadius: radius.sm / 2,
     borderColor: colors.border,
     backgroundColor: colors.surfaceMuted,
   },

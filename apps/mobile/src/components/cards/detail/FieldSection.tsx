@@ -1,17 +1,17 @@
-import type { FieldKey } from '@deckle/shared';
+import { getFieldUrl, type FieldKey } from '@deckle/shared';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, IconButton, Row, Section, Text, Touchable } from '../..';
 import { useFieldActions } from '../../../hooks/useFieldActions';
-import { getDoubtfulFieldKeys, getFieldUrl } from '../../../lib/cardPresentation';
+import { getDoubtfulFieldKeys } from '../../../lib/cardPresentation';
 import type { LocalCard } from '../../../store/types';
 import { spacing } from '../../../theme';
 
 interface FieldSectionProps {
   card: LocalCard;
   title: string;
-  fieldKeys: FieldKey[];
+  fieldKeys: readonly FieldKey[];
 }
 
 /** Lists those of `fieldKeys` that have a value which is not in doubt. */
