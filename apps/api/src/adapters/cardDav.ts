@@ -8,6 +8,10 @@ export interface AddressBook {
   name: string;
 }
 
+export interface CardDavConnection extends CardDavCredentials {
+  addressBook: AddressBook;
+}
+
 interface DavSession {
   fetch: typeof globalThis.fetch;
   headers: Record<string, string>;
@@ -58,7 +62,7 @@ export function discoverAddressBook(policy: OutboundPolicy, credentials: CardDav
 /** Writes the contact `uid`. `createContent` receives its stored vCard, which is empty if there is none. */
 export function putContact(
   policy: OutboundPolicy,
-  account: CardDavCredentials & { addressBook: AddressBook },
+  account: CardDavConnection,
   uid: string,
   createContent: (storedVCard: string) => string,
 ): Promise<void> {

@@ -18,7 +18,8 @@ export interface ParsedContact {
 }
 
 /** Why a row or a vCard yields no contact. */
-export type RowFault = 'unclosedQuote' | 'extraCells' | 'tooLong' | 'headerMissing' | 'truncated' | 'undecodable';
+export type RowFault =
+  'nameMissing' | 'unclosedQuote' | 'extraCells' | 'tooLong' | 'headerMissing' | 'truncated' | 'undecodable';
 
 /** One spreadsheet row or one vCard. `row` counts from 1. */
 export type ContactRow = { row: number; sheetName?: string } & ({ contact: ParsedContact } | { fault: RowFault });

@@ -14,8 +14,8 @@ const UNSUPPORTED_SIGNATURE = /^(?:d0cf11e0|25504446|89504e47|ffd8ff)/;
 function decodeFile(bytes: Buffer, encoding: string): string {
   try {
     const text = decodeText(bytes, encoding);
-    // UTF-16 decodes without an error in a single-byte encoding, but leaves NUL characters.
-    if (!text.includes('\0')) return text;
+    // UTF-16 can decode without an error in another encoding, but leaves a NUL beside each line feed.
+    if (!text.includes('\n\0') && !text.includes('\0\n')) return text;
   } catch (error) {
     if (error instanceof RangeError) throw new ApiError(exchangeErrors.unknown_encoding);
   }

@@ -25,9 +25,9 @@ export interface Table {
   isDelimited: boolean;
 }
 
-/** Appends `row` to `table` unless it is empty. Throws as soon as the table has too many rows. */
+/** Appends `row` to `table` unless it is empty or a rule such as "-----". Throws as soon as the table has too many rows. */
 export function addTableRow({ rows }: Table, { row, cells, fault }: TableRow): void {
-  const lastIndex = cells.findLastIndex((cell) => cell.trim());
+  const lastIndex = cells.findLastIndex((cell) => /[\p{L}\p{N}]/u.test(cell));
   if (lastIndex < 0 && !fault) return;
   if (rows.length === MAX_TABLE_ROWS) throw new ApiError(exchangeErrors.import_too_many_rows);
   const isTooLong = lastIndex >= MAX_COLUMNS || cells.reduce((sum, cell) => sum + cell.length, 0) > MAX_ROW_LENGTH;

@@ -21,7 +21,7 @@ function unfoldLines(vCardText: string, isVersion21: boolean): string[] {
   const groups: { parts: string[]; isQuotedPrintable: boolean }[] = [];
   for (const line of vCardText.split(/\r*\n|\r/)) {
     const group = groups.at(-1);
-    if (group?.isQuotedPrintable && group.parts.at(-1)?.endsWith('=')) group.parts.push('\n', line);
+    if (group?.isQuotedPrintable && group.parts.at(-1)?.trimEnd().endsWith('=')) group.parts.push('\n', line);
     // Version 2.1 folds before existing white space; later versions insert it.
     else if (group && /^[ \t]/.test(line)) group.parts.push(isVersion21 ? line : line.slice(1));
     else if (PROPERTY_HEAD.test(line))
@@ -42,7 +42,7 @@ function parseParameters(text: string): Map<string, string> {
 
 function decodeQuotedPrintable(value: string, charset: string): string {
   // A whole ASCII run is decoded at once, because the second byte of a Shift_JIS character may be left unencoded.
-  return value.replaceAll('=\n', '').replace(/[ -~]+/g, (run) => {
+  return value.replace(/=[ \t]*\n/g, '').replace(/[ -~]+/g, (run) => {
     const bytes = run.replace(/=([\da-f]{2})/gi, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
     return decodeText(Buffer.from(bytes, 'latin1'), charset);
   });

@@ -1,8 +1,9 @@
-import { bookErrors, cardErrors, commonErrors, type ErrorDefinition } from '@deckle/shared';
+import { bookErrors, cardErrors, commonErrors, exchangeErrors, type ErrorDefinition } from '@deckle/shared';
 import type { Store } from '../db/store';
 import { ApiError } from '../lib/apiError';
-import { findBookRole } from '../models/books';
+import { findBookRole, listReadableBooks } from '../models/books';
 import { findCard } from '../models/cards';
+import { findExport, type StoredExport } from '../models/exportJobs';
 import type { MediaObject } from '../models/mediaObjects';
 import type { StoredMemo } from '../models/memos';
 import type { StoredCard } from '../models/storedCard';
@@ -14,6 +15,7 @@ export type AccessRequest =
   | { type: 'book'; action: 'use' | 'manage'; bookId: string }
   | { type: 'card'; action: CardAction; card: StoredCard }
   | { type: 'memo'; action: 'edit' | 'delete'; memo: StoredMemo; card: StoredCard }
+  | { type: 'export'; exportJob: StoredExport }
   | { type: 'media'; media: MediaObject };
 
 type Decision = 'allow' | ErrorDefinition;
@@ -38,12 +40,21 @@ async function decideMemo(store: Store, userId: string, { action, memo, card }: 
   return memo.authorId === userId || (action === 'delete' && role === 'admin') ? 'allow' : cardErrors.memo_author_only;
 }
 
+/** An export is its creator's for as long as they are a member of every book in it. */
+async function canReadExport(store: Store, userId: string, exportJob: StoredExport | undefined): Promise<boolean> {
+  if (exportJob?.userId !== userId) return false;
+  const readableBookIds = (await listReadableBooks(store, userId)).map(({ bookId }) => bookId);
+  return exportJob.bookIds.every((bookId) => readableBookIds.includes(bookId));
+}
+
 async function canReadMedia(store: Store, userId: string, media: MediaObject): Promise<boolean> {
   switch (media.kind) {
     case 'card_image': {
       const card = await findCard(store, media.resourceId);
       return card !== undefined && isAllowed(store, userId, { type: 'card', action: 'use', card });
     }
+    case 'export':
+      return canReadExport(store, userId, await findExport(store, media.resourceId));
     case 'profile_image':
       return media.resourceId === userId;
     default:
@@ -60,6 +71,8 @@ async function decideAccess(store: Store, userId: string, request: AccessRequest
       return decideCard(store, userId, request);
     case 'memo':
       return decideMemo(store, userId, request);
+    case 'export':
+      return (await canReadExport(store, userId, request.exportJob)) ? 'allow' : exchangeErrors.export_not_found;
     case 'media':
       return (await canReadMedia(store, userId, request.media)) ? 'allow' : commonErrors.not_found;
     default:
@@ -67,7 +80,7 @@ async function decideAccess(store: Store, userId: string, request: AccessRequest
   }
 }
 
-async function isAllowed(store: Store, userId: string, request: AccessRequest): Promise<boolean> {
+export async function isAllowed(store: Store, userId: string, request: AccessRequest): Promise<boolean> {
   return (await decideAccess(store, userId, request)) === 'allow';
 }
 

@@ -1,5 +1,6 @@
 import type { Logger } from 'pino';
 import { DecryptionError } from '../adapters/cipher';
+import { PUBLIC_HTTPS_POLICY, type OutboundPolicy } from '../adapters/guardedFetch';
 import type { Keyring } from '../adapters/keyring';
 import type { Mailer } from '../adapters/mailer';
 import type { MediaStore } from '../adapters/mediaStore';
@@ -14,9 +15,15 @@ export interface ReviewPolicy {
   timeoutHours: number;
   /** Create every task whatever the staffing, and let the only active operator take them all. Never in production. */
   allowsSoleOperator: boolean;
+  /** The probability that a lease is a generated crop with a known answer. */
+  knownAnswerShare: number;
 }
 
-export const DEFAULT_REVIEW_POLICY: ReviewPolicy = { timeoutHours: 23, allowsSoleOperator: false };
+export const DEFAULT_REVIEW_POLICY: ReviewPolicy = {
+  timeoutHours: 23,
+  allowsSoleOperator: false,
+  knownAnswerShare: 0.05,
+};
 
 /** What an entry point hands in. */
 export interface Dependencies {
@@ -28,11 +35,14 @@ export interface Dependencies {
   /** The API's external origin, with no trailing slash. */
   publicUrl: string;
   reviewPolicy: ReviewPolicy;
+  /** Where CardDAV requests may go. The default is HTTPS to public addresses. */
+  outboundPolicy?: OutboundPolicy;
   getNow?: () => Date;
 }
 
 /** The first parameter of every service function. */
 export interface ServiceContext extends Store, Omit<Dependencies, 'database' | 'getNow'> {
+  outboundPolicy: OutboundPolicy;
   rateLimiter: RateLimiter;
   searchCache: SearchCache;
   metrics: Metrics;
@@ -41,12 +51,14 @@ export interface ServiceContext extends Store, Omit<Dependencies, 'database' | '
 export function createServiceContext({
   database,
   getNow = () => new Date(),
+  outboundPolicy = PUBLIC_HTTPS_POLICY,
   ...dependencies
 }: Dependencies): ServiceContext {
   return {
     ...dependencies,
     db: database.db,
     getNow,
+    outboundPolicy,
     rateLimiter: createRateLimiter(database, dependencies.keyring),
     searchCache: createSearchCache(),
     metrics: createMetrics(),

@@ -10,7 +10,7 @@ describe('CSV import', () => {
       'Fair, Hall 2, 2026\r\n\r\nNAME;company; Phone \r\n;;\r\nAnn O’Lee;Kite, Inc.;03.5550.0110\r\n',
     'a title that is also a header': 'Company\nName\tCompany\tPhone\rAnn O’Lee\tKite, Inc.\t０３－５５５０－０１１０',
     'a separator hint': '\uFEFFsep=,\nＮａｍｅ, Company, Phone\nAnn\u00a0O’Lee, "Kite, Inc." , 03‑5550‑0110\n\n',
-    'a repeated header': 'Name,Company,Phone\nAnn O’Lee,"Kite, Inc.",03-5550-0110,,\nName,Company,Phone',
+    'a repeated header': 'Name,Company,Phone\nAnn O’Lee,"Kite, Inc.",03-5550-0110,,\n-----\nName,Company,Phone',
     'a name in two columns': 'Vorname,Name,Firma,Telefon\nAnn,O’Lee,"Kite, Inc.",03-5550-0110',
   };
   for (const [description, text] of Object.entries(equivalentFiles)) {

@@ -11,7 +11,7 @@ describe('vCard import', () => {
     const [contact] = await readContacts(
       wrapVCard(
         '2.1',
-        'N;CHARSET=SHIFT_JIS;QUOTED-PRINTABLE:=8ER=93c;=91=BE=98=',
+        'N;CHARSET=SHIFT_JIS;QUOTED-PRINTABLE:=8ER=93c;=91=BE=98= ',
         'Y',
         'SOUND;X-IRMC-N:ﾔﾏﾀﾞ;ﾀﾛｳ;;;',
         'PHOTO;ENCODING=BASE64;JPEG:/9j/4AAQ',

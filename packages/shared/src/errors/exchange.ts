@@ -40,6 +40,11 @@ export const exchangeErrors = defineErrors({
     en: 'This export is no longer available. Export again.',
     ja: 'このエクスポートは利用できなくなりました。もう一度エクスポートしてください。',
   },
+  card_incomplete: {
+    status: 409,
+    en: 'This card needs a name or a company first.',
+    ja: '先に氏名または会社名を入力してください。',
+  },
   carddav_not_connected: {
     status: 409,
     en: 'Connect an online contacts account first.',

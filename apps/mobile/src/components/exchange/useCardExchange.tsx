@@ -1,8 +1,9 @@
-import { hasNameOrCompany, type CardSnapshot } from '@deckle/shared';
+import { exchangeErrors, hasNameOrCompany, type CardSnapshot } from '@deckle/shared';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet } from 'react-native';
 import { ActionSheet, Text, useToast } from '..';
+import { createApiError } from '../../api/errors';
 import { shareVCard } from '../../lib/shareVCard';
 import { spacing } from '../../theme';
 import { ShareEmailDialog } from './ShareEmailDialog';
@@ -20,13 +21,13 @@ interface CardExchange {
 
 export function useCardExchange(card: CardSnapshot): CardExchange {
   const { t } = useTranslation('sharing');
-  const { showToast, showError } = useToast();
+  const { showError } = useToast();
   const [shareStep, setShareStep] = useState<'menu' | 'email' | 'links'>();
   const { saveToPhone, overlay } = useSaveToPhone(card);
   const saveOnline = useSaveOnline(card.id);
   const closeShareStep = (): void => setShareStep(undefined);
   const guardAction = (action: () => void) => () =>
-    hasNameOrCompany(card.fields) ? action() : showToast(t('cardIncomplete'));
+    hasNameOrCompany(card.fields) ? action() : showError(createApiError(exchangeErrors.card_incomplete));
 
   return {
     saveToPhone: guardAction(saveToPhone),

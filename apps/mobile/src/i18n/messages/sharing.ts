@@ -2,7 +2,6 @@ import { defineMessages } from '../defineMessages';
 
 export const sharing = defineMessages({
   en: {
-    cardIncomplete: 'This card needs a name or a company first.',
     phone: {
       saved: 'Saved to your contacts',
       merged: 'Contact updated',
@@ -66,7 +65,6 @@ export const sharing = defineMessages({
     },
   },
   ja: {
-    cardIncomplete: '先に氏名または会社名を入力してください。',
     phone: {
       saved: '連絡先に保存しました',
       merged: '連絡先を更新しました',
