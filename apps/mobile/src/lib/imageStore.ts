@@ -26,6 +26,14 @@ export async function readImageBlob(uri: string): Promise<Blob> {
   return new File(uri);
 }
 
+/** Deletes the copies that expo-camera, expo-image-picker and expo-image-manipulator leave in the cache directory. */
+export function deleteTemporaryPhotos(): void {
+  for (const name of ['Camera', 'ImagePicker', 'ImageManipulator']) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) directory.delete();
+  }
+}
+
 export function createImageStore(name: string, { isEvictable }: ImageStoreOptions): ImageStore {
   const directory = new Directory(isEvictable ? Paths.cache : Paths.document, name);
   const getFile = (key: string): File => new File(directory, key + FILE_EXTENSION);

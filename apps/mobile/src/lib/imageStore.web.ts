@@ -5,6 +5,9 @@ export async function readImageBlob(uri: string): Promise<Blob> {
   return (await fetch(uri)).blob();
 }
 
+/** A browser holds unconfirmed photos in memory only. */
+export function deleteTemporaryPhotos(): void {}
+
 export function createImageStore(name: string, _options: ImageStoreOptions): ImageStore {
   const database = createStore(`deckle-${name}`, 'images');
   const objectUrls = new Map<string, string>();

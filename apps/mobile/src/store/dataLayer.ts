@@ -6,6 +6,8 @@ import { createQueryClient } from '../api/queryClient';
 import { forgetSession, revokeSession, subscribeToSession } from '../api/session';
 import { subscribeToConnectivity } from '../lib/connectivity';
 import { reportError } from '../lib/crashReporting';
+import { deleteSharedFiles } from '../lib/fileSharing';
+import { deleteTemporaryPhotos } from '../lib/imageStore';
 import type { Scheduler } from '../lib/scheduler';
 import { sessionExpired, sessionRevoked, sessionStarted, signedOut } from './actions';
 import { startBackgroundTasks } from './backgroundTasks';
@@ -60,10 +62,15 @@ export function createDataLayer(): DataLayer {
     activeSession = userId ? { userId, controller, sync: startBackgroundTasks(store, controller.signal) } : undefined;
   }
 
-  async function deleteUnusedImages(previousState: RootState): Promise<void> {
+  async function deleteUnusedFiles(previousState: RootState): Promise<void> {
     const state = store.getState();
     if (state.scans !== previousState.scans) await deleteReleasedPhotos(store, previousState);
-    if (state.session.user?.id === previousState.session.user?.id && !hasRemovedCards(previousState, state)) return;
+    const hasAccountChanged = state.session.user?.id !== previousState.session.user?.id;
+    if (hasAccountChanged) {
+      deleteSharedFiles();
+      deleteTemporaryPhotos();
+    }
+    if (!hasAccountChanged && !hasRemovedCards(previousState, state)) return;
     const deletedPaths = new Set<unknown>(await pruneImages(store.getState));
     queryClient.removeQueries({ predicate: ({ queryKey }) => deletedPaths.has(queryKey[1]) });
   }
@@ -94,7 +101,7 @@ export function createDataLayer(): DataLayer {
         }),
         store.subscribeToActions((_action, previousState) => {
           setActiveUser(selectUser(store.getState())?.id);
-          deleteUnusedImages(previousState).catch(reportError);
+          deleteUnusedFiles(previousState).catch(reportError);
         }),
       ];
       setActiveUser(selectUser(store.getState())?.id);

@@ -2,7 +2,7 @@ import { bookErrors, cardEndpoints, memoEndpoints, type Card, type EndpointInput
 import { callApi } from '../api/client';
 import { getErrorMessage, hasErrorCode, hasErrorStatus, isRejection } from '../api/errors';
 import { createId } from '../lib/ids';
-import { changeAccepted, changeRejected, changesQueued, type ChangeResult } from './actions';
+import { changeAccepted, changeDiscarded, changeRejected, changesQueued, type ChangeResult } from './actions';
 import type { AppStore } from './createStore';
 import { getNextSequence } from './queueReducers';
 import { selectCard, selectPendingEntries } from './selectors';
@@ -26,7 +26,13 @@ export async function queueChanges(store: AppStore, changes: Change[]): Promise<
     return { id: createId(), sequence: firstSequence + index, createdAt: new Date().toISOString(), change, cardLabel };
   });
   store.dispatch(changesQueued(entries));
-  await store.flush();
+  try {
+    await store.flush();
+  } catch (error) {
+    // The caller shows the failure and the user repeats the action, which must not queue it twice.
+    for (const { id } of entries) store.dispatch(changeDiscarded(id));
+    throw error;
+  }
 }
 
 /** Creates a card. If the user has lost the target book in the meantime, the card goes to their personal book. */

@@ -13,24 +13,23 @@ export const INITIAL_STATE: RootState = {
   status: { syncError: null, uploadedCount: 0 },
 };
 
-/** Drops the previous account's cache and keeps its unsent work until that account signs in again. */
-function switchAccount({ session, outbox, scans, suspendedQueues }: RootState, user: User): RootState {
-  const { [user.id]: resumedQueues, ...otherQueues } = suspendedQueues;
-  if (session.user && Object.keys({ ...outbox, ...scans }).length > 0) otherQueues[session.user.id] = { outbox, scans };
-  return {
-    ...INITIAL_STATE,
-    ...resumedQueues,
-    suspendedQueues: otherQueues,
-    session: { ...INITIAL_STATE.session, user },
-  };
+/**
+ * Starts with an empty cache, even for the same account: a session also ends when the server is restored from a
+ * backup, which invalidates the sync cursors. Unsent work is kept until its own account signs in.
+ */
+function openAccount({ session, outbox, scans, suspendedQueues }: RootState, user: User): RootState {
+  const queuesByUser = { ...suspendedQueues };
+  if (session.user && Object.keys({ ...outbox, ...scans }).length > 0)
+    queuesByUser[session.user.id] = { outbox, scans };
+  const { [user.id]: ownQueues, ...otherQueues } = queuesByUser;
+  return { ...INITIAL_STATE, ...ownQueues, suspendedQueues: otherQueues, session: { ...INITIAL_STATE.session, user } };
 }
 
 export const sessionReducer = createReducer(INITIAL_STATE, (builder) =>
   builder
     .addCase(actions.sessionStarted, (state, { payload: user }) => {
-      if (state.session.user?.id !== user.id) return switchAccount(current(state), user);
+      if (state.session.user?.id !== user.id || state.session.isExpired) return openAccount(current(state), user);
       Object.assign(state.session.user, user);
-      state.session.isExpired = false;
     })
     .addCase(actions.userUpdated, ({ session }, { payload: user }) => {
       if (session.user?.id === user.id) Object.assign(session.user, user);
