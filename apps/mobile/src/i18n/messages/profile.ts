@@ -1,0 +1,163 @@
+import { defineMessages } from '../defineMessages';
+
+export const profile = defineMessages({
+  en: {
+    title: 'My Card',
+    setup: {
+      title: 'Set up My Card',
+      heading: 'Your card, as a link',
+      message:
+        'Add your own card to get a link and a QR code. Anyone you give them to can save your details, with no account or app.',
+      scan: 'Scan my card',
+      enter: 'Enter manually',
+    },
+    form: {
+      title: 'Edit My Card',
+      publicNotice: 'Anyone who has your link sees what you enter here.',
+      scanNotice: 'Check what was read from your card, then save.',
+      checkHint: 'Check this against your card.',
+      scanImage: 'Your scanned card',
+      showScan: 'Show this image on my online card',
+      issued: 'Your online card is ready',
+      saved: 'My Card saved',
+    },
+    scan: {
+      reading: 'Reading your card…',
+      failed: 'We couldn’t read that card',
+      failedMessage: 'Lay it flat in good light and fill the frame.',
+      retake: 'Scan again',
+    },
+    link: {
+      qrCode: 'QR code of your online card',
+      copy: 'Copy link',
+      open: 'Preview',
+      background: 'Meeting background',
+      private: 'Your online card is off. Its link and QR code show “This card is not available”.',
+    },
+    options: {
+      title: 'Sharing',
+      isPublic: 'Public online card',
+      isPublicDescription: 'Anyone who has the link can view and save it.',
+      replace: 'Replace link',
+      replaceDescription: 'Use this if the link reached the wrong people.',
+      replaceTitle: 'Replace your link?',
+      replaceMessage:
+        'The current link stops working for good, as do the QR codes and meeting backgrounds that you made with it.',
+      replaceConfirm: 'Replace',
+      replaced: 'You have a new link',
+    },
+    photo: {
+      title: 'Photo',
+      none: 'None',
+      portrait: 'Portrait',
+      card: 'Your scanned card',
+      saving: 'Saving…',
+      choose: 'Choose a portrait',
+      remove: 'Remove photo',
+    },
+    linking: {
+      title: 'Keep my card up to date for others',
+      description: 'Anyone who saves a card with My Card’s e-mail address receives My Card and its changes.',
+      confirmTitle: 'Turn on linking?',
+      confirmMessage:
+        'Every member who scans, imports or types in My Card’s e-mail address, now or later, receives all its fields and each change, even while your online card is off. So do the other members of a shared book that holds your card. If you turn linking off, they keep the last values.',
+      confirm: 'Turn on',
+      noEmail: 'Linking needs a verified e-mail address on My Card.',
+      unverifiedEmail: 'Verify {{email}} so that cards with this address link to you.',
+      verify: 'Verify address',
+    },
+    background: {
+      title: 'Meeting background',
+      preview: 'Background with your name, company and QR code',
+      message:
+        'Choose this 1920 × 1080 image as your virtual background, and people in the meeting can scan your card. Your own preview may be mirrored; they see it the right way round.',
+      download: 'Download image',
+    },
+    online: {
+      title: 'Online card',
+      save: 'Save to my card book',
+      saved: 'Saved to your card book',
+      unavailableMessage: 'Check the link, or ask the person who sent it for a new one.',
+      openOwn: 'Open My Card',
+    },
+  },
+  ja: {
+    title: 'マイ名刺',
+    setup: {
+      title: 'マイ名刺を登録',
+      heading: '名刺をリンクで渡せます',
+      message:
+        '自分の名刺を登録すると、リンクとQRコードが発行されます。受け取った相手は、アカウントやアプリがなくても連絡先を保存できます。',
+      scan: '自分の名刺をスキャン',
+      enter: '手入力する',
+    },
+    form: {
+      title: 'マイ名刺を編集',
+      publicNotice: 'ここに入力した内容は、リンクを知っている人なら誰でも見られます。',
+      scanNotice: '読み取った内容を確認して、保存してください。',
+      checkHint: '名刺と見比べて確認してください。',
+      scanImage: 'スキャンした名刺',
+      showScan: 'この画像をオンライン名刺に表示',
+      issued: 'オンライン名刺を発行しました',
+      saved: 'マイ名刺を保存しました',
+    },
+    scan: {
+      reading: '名刺を読み取っています…',
+      failed: '名刺を読み取れませんでした',
+      failedMessage: '明るい場所で名刺を平らに置き、枠いっぱいに写してください。',
+      retake: 'もう一度スキャン',
+    },
+    link: {
+      qrCode: 'オンライン名刺のQRコード',
+      copy: 'リンクをコピー',
+      open: 'プレビュー',
+      background: '会議用背景',
+      private: 'オンライン名刺は非公開です。リンクやQRコードを開くと「この名刺は表示できません」と表示されます。',
+    },
+    options: {
+      title: '共有の設定',
+      isPublic: 'オンライン名刺を公開',
+      isPublicDescription: 'リンクを知っている人は誰でも閲覧・保存できます。',
+      replace: 'リンクを再発行',
+      replaceDescription: '意図しない相手にリンクが渡ったときに使います。',
+      replaceTitle: 'リンクを再発行しますか？',
+      replaceMessage: '現在のリンクと、そのリンクで作ったQRコードや会議用背景は使えなくなります。元には戻せません。',
+      replaceConfirm: '再発行',
+      replaced: '新しいリンクを発行しました',
+    },
+    photo: {
+      title: '写真',
+      none: 'なし',
+      portrait: 'プロフィール写真',
+      card: 'スキャンした名刺',
+      saving: '保存中…',
+      choose: 'プロフィール写真を選ぶ',
+      remove: '写真を削除',
+    },
+    linking: {
+      title: '渡した名刺を自動で最新にする',
+      description: 'マイ名刺のメールアドレスが入った名刺を保存している人全員に、マイ名刺の内容と変更が届きます。',
+      confirmTitle: '連携をオンにしますか？',
+      confirmMessage:
+        'マイ名刺のメールアドレスをスキャン・インポート・手入力したすべてのメンバー（今後登録する人を含む）に、マイ名刺の全項目と変更が届きます。あなたの名刺がある共有名刺帳のメンバーにも届きます。オンライン名刺が非公開でも同じです。連携をオフにしても、相手には最後の内容が残ります。',
+      confirm: 'オンにする',
+      noEmail: '連携するには、確認済みのメールアドレスをマイ名刺に登録してください。',
+      unverifiedEmail: '{{email}} を確認すると、このアドレスの名刺が連携されます。',
+      verify: 'アドレスを確認',
+    },
+    background: {
+      title: '会議用背景',
+      preview: '氏名、会社名、QRコード入りの背景',
+      message:
+        'この画像（1920 × 1080）をバーチャル背景に設定すると、会議の参加者がQRコードから名刺を開けます。自分の画面では左右が反転することがありますが、相手には正しく表示されます。',
+      download: '画像をダウンロード',
+    },
+    online: {
+      title: 'オンライン名刺',
+      save: '自分の名刺帳に保存',
+      saved: '名刺帳に保存しました',
+      unavailableMessage: 'リンクをご確認いただくか、送り主に新しいリンクをお問い合わせください。',
+      openOwn: 'マイ名刺を開く',
+    },
+  },
+});
