@@ -5,9 +5,6 @@ import { MAX_IMAGE_BYTES } from '../limits';
 import { VCARD_MEDIA_TYPE } from '../vcard';
 import { idParamsSchema, idSchema, type Endpoint } from './endpoint';
 
-export * from '../cards/fieldPresentation';
-export * from './experts';
-
 const IMAGE_UPLOAD = { fieldName: 'image', maxBytes: MAX_IMAGE_BYTES };
 
 const profilePhotoSchema = z.object({

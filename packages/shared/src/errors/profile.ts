@@ -16,12 +16,12 @@ export const expertErrors = defineErrors({
   expert_not_found: {
     status: 404,
     en: 'This expert is no longer in the directory.',
-    ja: 'このエキスパートは現在掲載されていません。',
+    ja: 'この専門家は現在掲載されていません。',
   },
   linking_required: {
     status: 409,
     en: 'To exchange cards, turn on linking and put a verified e-mail address on My Card.',
-    ja: '名刺を交換するには、リンクを有効にし、確認済みのメールアドレスをマイ名刺に登録してください。',
+    ja: '名刺を交換するには、連携をオンにし、確認済みのメールアドレスをマイ名刺に登録してください。',
   },
   exchange_request_not_found: {
     status: 404,
@@ -41,6 +41,6 @@ export const expertErrors = defineErrors({
   exchange_cooldown: {
     status: 409,
     en: `You can ask this expert again ${EXCHANGE_COOLDOWN_DAYS} days after the last answer.`,
-    ja: `同じエキスパートには、前回の回答から${EXCHANGE_COOLDOWN_DAYS}日後に再びリクエストできます。`,
+    ja: `同じ専門家には、前回の回答から${EXCHANGE_COOLDOWN_DAYS}日後に再びリクエストできます。`,
   },
 });

@@ -1,5 +1,6 @@
+import { applyFieldChanges, FIELD_KEYS } from '@deckle/shared';
 import type { Store } from '../../db/store';
-import { lockLinkableProfiles } from '../../models/profileCards';
+import { lockLinkableProfiles, type StoredProfile } from '../../models/profileCards';
 import type { StoredCard } from '../../models/storedCard';
 import { linkCard, unlinkCard } from './linkCard';
 import { canLink, getLinkableAddress, hasLinkInputChanged } from './linkRules';
@@ -16,15 +17,28 @@ function needsLinkDecision({ previous, next }: PendingWrite): boolean {
   return !isProfileUpdate && hasLinkInputChanged(previous, next);
 }
 
+/** Records the fields that this write's user edited as already received, so that the link does not undo the edit. */
+function protectUserEdits({ previous, next }: PendingWrite, profile: StoredProfile): StoredCard {
+  if (!previous) return next;
+  const editedKeys = FIELD_KEYS.filter(
+    (key) =>
+      next.fields[key] !== previous.fields[key] && (next.fieldStates[key]?.source ?? 'user_edited') === 'user_edited',
+  );
+  const receivedFields = Object.fromEntries(editedKeys.map((key) => [key, profile.fields[key]]));
+  return { ...next, linkedFields: applyFieldChanges(next.linkedFields ?? {}, receivedFields) };
+}
+
 /** Returns the `next` of each write, linked or unlinked as its e-mail address and name require, in at most one query. */
 export async function applyLinks(transaction: Store, writes: PendingWrite[]): Promise<StoredCard[]> {
   const undecidedCards = new Set(writes.filter(needsLinkDecision).map(({ next }) => next));
   const addresses = new Set([...undecidedCards].flatMap((card) => getLinkableAddress(card) ?? []));
   const profiles = await lockLinkableProfiles(transaction, [...addresses]);
   const profilesByAddress = new Map(profiles.map((profile) => [profile.linkAddress, profile]));
-  return writes.map(({ next }) => {
+  return writes.map((write) => {
+    const { next } = write;
     if (!undecidedCards.has(next)) return next;
     const profile = profilesByAddress.get(getLinkableAddress(next) ?? '');
-    return profile && canLink(next, profile) ? linkCard(next, profile, transaction.getNow()) : unlinkCard(next);
+    if (!profile || !canLink(next, profile)) return unlinkCard(next);
+    return linkCard(protectUserEdits(write, profile), profile, transaction.getNow());
   });
 }

@@ -19,7 +19,7 @@ export function renderExchangeRequestMail(language: Language, memberName: string
     },
     ja: {
       subject: '名刺交換のリクエストが届いています',
-      text: `Deckleのエキスパート一覧を見た${name}さんから、名刺交換のリクエストが届きました。承認するまで、あなたの連絡先が相手に伝わることはありません。${ending}`,
+      text: `Deckleの専門家一覧を見た${name}さんから、名刺交換のリクエストが届きました。承認するまで、あなたの連絡先が相手に伝わることはありません。${ending}`,
     },
   }[language];
 }
