@@ -6,7 +6,8 @@
     <meta name="robots" content="noindex" />
     <title>Deckle Console</title>
     <link rel="icon" href="/ops/icon.svg" type="image/svg+xml" />
-    <link rel="stylesheet" href="/ops/console.css" />
+    <link rel="stylesheet" href="/ops/tokens.css" />
+    <link rel="stylesheet" href="/ops/styles.css" />
     <script type="module" src="/ops/console.js"></script>
   </head>
   <body>
