@@ -8,7 +8,7 @@ import { mergeCards } from '../services/cards/cardMerging';
 import { transferCards } from '../services/cards/cardTransfer';
 import { createCardView } from '../services/cards/cardView';
 import { retryDigitization } from '../services/cards/digitizationQueue';
-import { uploadPhoto } from '../services/cards/photoUploads';
+import { findOutlines, uploadPhoto } from '../services/cards/photoUploads';
 import { deleteCard, listTrash, restoreCard } from '../services/cards/trash';
 import { defineMemberRoute } from './route';
 
@@ -44,4 +44,7 @@ export const cardRoutes = [
   defineMemberRoute(cardEndpoints.retryCard, async ({ context, userId, params }) =>
     createCardView(context, userId, await retryDigitization(context, userId, params.id)),
   ),
+  defineMemberRoute(cardEndpoints.findOutlines, async ({ context, userId, file }) => ({
+    outlines: await findOutlines(context, userId, file.bytes),
+  })),
 ];

@@ -105,6 +105,24 @@ test('a stored photo is upright and has no metadata', async () => {
   assert.deepEqual([width, height, exif], [600, 1050, undefined]);
 });
 
+test('each outline of a photo with several cards is stored as an image of that card alone', async () => {
+  const member = await createMember(server);
+  const input = await sharp(photo).resize(560).toBuffer();
+  const deskPhoto = await sharp({ create: { width: 1400, height: 900, channels: 3, background: '#543' } })
+    .composite([80, 760].map((left) => ({ input, left, top: 250 })))
+    .jpeg()
+    .toBuffer();
+  const { body } = await member.api.post('/scans/outlines').attach('image', deskPhoto, 'desk.jpg').expect(200);
+  assert.equal(body.outlines.length, 2);
+  const { id } = await startScan(member);
+  await uploadImage(member, id, deskPhoto).field('outline', '0,0,1,1,0,0,1,1').expect(400);
+  await uploadImage(member, id, deskPhoto).field('outline', body.outlines[1].flat().join(',')).expect(201);
+  const { width, height } = await sharp(
+    await (await fetch((await getCard(member, id)).frontImageUrl)).arrayBuffer(),
+  ).metadata();
+  assert.ok(Math.abs(width / height - 1.75) < 0.05, `${width} x ${height}`);
+});
+
 test('the 31st scan in a minute is refused, and backs do not count as scans', async () => {
   const member = await createMember(server);
   const smallPhoto = await sharp(photo).resize(100).toBuffer();

@@ -13,10 +13,23 @@ const includeMemosSchema = z
 
 const coordinateSchema = z.number().min(-0.5).max(1.5);
 const pointSchema = z.tuple([coordinateSchema, coordinateSchema]);
+type Point = z.output<typeof pointSchema>;
 
 /** Four corners, clockwise, as fractions of the photo's width and height after EXIF orientation. */
 const outlineSchema = z.tuple([pointSchema, pointSchema, pointSchema, pointSchema]);
 export type CardOutline = z.output<typeof outlineSchema>;
+
+/** The smallest parallelogram, as a fraction of the photo, that two adjacent edges of an outline may span. */
+const MIN_OUTLINE_AREA = 0.001;
+
+function isConvexAndClockwise([a, b, c, d]: CardOutline): boolean {
+  const getSpannedArea = ([x0, y0]: Point, [x1, y1]: Point, [x2, y2]: Point): number =>
+    (x1 - x0) * (y2 - y1) - (y1 - y0) * (x2 - x1);
+  return (
+    Math.min(getSpannedArea(a, b, c), getSpannedArea(b, c, d), getSpannedArea(c, d, a), getSpannedArea(d, a, b)) >=
+    MIN_OUTLINE_AREA
+  );
+}
 
 /** Parses the output of `outline.flat().join(',')`. */
 const outlinePartSchema = z
@@ -31,7 +44,7 @@ const outlinePartSchema = z
         .map(Number),
     ),
   )
-  .pipe(outlineSchema);
+  .pipe(outlineSchema.refine(isConvexAndClockwise));
 
 export const cardEndpoints = {
   createCard: {
