@@ -1,5 +1,6 @@
 import { assignFields } from '../../src/pipeline/fields/assignFields';
-import type { CardSide, FieldAssignment, OcrCharacter, OcrLine, RecognizedSide } from '../../src/pipeline/types';
+import { getFieldValues } from '../../src/pipeline/getFieldValues';
+import type { CardSide, OcrCharacter, OcrLine, RecognizedSide } from '../../src/pipeline/types';
 
 /** A line of a test card. By default it is set in body size below the previous line. */
 export interface LineLayout {
@@ -52,14 +53,10 @@ export function createSide(layout: CardLayout, side: CardSide = 'front', qrTexts
   return { side, width: 1050, height: 600, lines, qrTexts };
 }
 
-export function getValues({ fields }: FieldAssignment) {
-  return Object.fromEntries(Object.entries(fields).map(([fieldKey, field]) => [fieldKey, field.value]));
-}
-
 export function assignCard(layout: CardLayout) {
   return assignFields([createSide(layout)]);
 }
 
 export function readCard(layout: CardLayout) {
-  return getValues(assignCard(layout));
+  return getFieldValues(assignCard(layout));
 }

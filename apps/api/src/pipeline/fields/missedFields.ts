@@ -1,4 +1,5 @@
 import type { FieldKey } from '@deckle/shared';
+import { UNREADABLE_CHARACTER } from '../ocr/recognition/alphabet';
 import { findLabelBefore } from './contacts/labels';
 import type { FieldDrafts, Suspect } from './drafts';
 import { measureAddressEvidence } from './scoring/addressModel';
@@ -35,7 +36,8 @@ function isProminent(leftover: Leftover, { medianTextSize }: SideContext): boole
     !/\d{3}/.test(leftover.text) &&
     measureProse(leftover) < 1 &&
     !isNotice(leftover);
-  return (isNameLike || leftover.isIllegible) && leftover.extent.textSize >= 0.95 * medianTextSize;
+  const isUnreadable = leftover.isIllegible || leftover.text.includes(UNREADABLE_CHARACTER);
+  return (isNameLike || isUnreadable) && leftover.extent.textSize >= 0.95 * medianTextSize;
 }
 
 function isNumberLike(leftover: Leftover, label: 'phone' | 'mobile'): boolean {

@@ -24,7 +24,7 @@ function removeContacts(rows: Segment[], contacts: Contact[]): Segment[] {
 export function assignContacts(rows: Segment[], locale: CardLocale): ContactAssignment {
   const emails = rows.flatMap(findEmailAddresses);
   const rowsWithoutEmails = removeContacts(rows, emails);
-  const urls = rowsWithoutEmails.flatMap(findUrls);
+  const urls = rowsWithoutEmails.flatMap((row) => findUrls(row, emails));
   const rowsWithoutUrls = removeContacts(rowsWithoutEmails, urls);
   const numbers = rowsWithoutUrls.flatMap((row) => findPhoneNumbers(row, locale.language === 'ja'));
 

@@ -68,12 +68,15 @@ export function findEmailAddresses(row: Segment): Contact[] {
     .map((contact) => ({ ...contact, value: repairPunctuation(contact.value) }));
 }
 
-/** Finds the URLs and bare domains of a row that has no e-mail address. */
-export function findUrls(row: Segment): Contact[] {
+/** Finds the URLs and bare domains of a row from which `emails` were removed. */
+export function findUrls(row: Segment, emails: Contact[]): Contact[] {
   const prefixedUrls = findContacts(row, URL_PATTERN, 'website');
   const urls =
     prefixedUrls.length > 0
       ? prefixedUrls
-      : findContacts(row, BARE_DOMAIN, 'website').filter(({ value }) => isBareDomain(value));
+      : findContacts(row, BARE_DOMAIN, 'website').filter(
+          ({ value }) =>
+            isBareDomain(value) || emails.some((email) => email.value.includes(`@${value.split('.')[0]}.`)),
+        );
   return urls.map((contact) => ({ ...contact, value: formatUrl(contact.value) }));
 }

@@ -1,5 +1,6 @@
+import { distance } from 'fastest-levenshtein';
 import { getExtent, isNextLine } from '../text/geometry';
-import { hasCjk } from '../text/scripts';
+import { foldText, hasCjk } from '../text/scripts';
 import { splitSegment, type Segment } from '../text/segments';
 import { findTerms, getCoverage, tagText, type Term, type TermCategory } from '../vocabulary/terms';
 
@@ -10,6 +11,12 @@ export interface Label {
   end: number;
 }
 
+const COMMON_LABELS = findTerms(
+  tagText('fax telefax 传真 tel phone telephone 電話 mobile 携帯 手机'),
+  'fax',
+  'phone',
+  'mobile',
+);
 const ONLY_PUNCTUATION = /^[^\p{L}\p{N}]*$/u;
 
 /** Rejects the "F" of "6F" and the "C" of "Block C" in the column to the left. */
@@ -44,10 +51,14 @@ export function findLabelAbove(value: Segment, rows: Segment[], categories: Term
   return label ? findTerms(label, ...categories) : [];
 }
 
-/** Returns the label at the start of `text`, which is what follows a value, if it is bracketed or ends its column. */
+/** Returns the label at the start of `text`, which is what follows a value on its row. */
 export function findLabelAfter(text: string, categories: TermCategory[]): Label | undefined {
-  const term = findTerms(tagText(text), ...categories).findLast(
-    ({ start, end }) => /^[ ([-]*$/.test(text.slice(0, start)) && /^\.? ?(?:[)\]\t|•·/,]|$)/.test(text.slice(end)),
-  );
-  return term && { terms: [term], start: 0, end: term.end };
+  const [term] = findTerms(tagText(text), ...categories);
+  return term && /^[ ([-]*$/.test(text.slice(0, term.start)) ? { terms: [term], start: 0, end: term.end } : undefined;
+}
+
+/** Returns the label that the lone word in the last column of `text` misspells by one letter, such as "EAX". */
+export function findMisspelledLabel(text: string): Term[] {
+  const word = /(?:^|[\t|]) ?(\p{L}{3,}|\p{L}\d\p{L}|\p{Lo}{2})\W*$/u.exec(text)?.[1] ?? '';
+  return COMMON_LABELS.filter((term) => distance(term.text, foldText(word)) === 1).slice(0, 1);
 }

@@ -2,7 +2,7 @@ import { countMatches } from '../text/scripts';
 import { sliceSegment, type Segment } from '../text/segments';
 import { endsWithTerm, hasTerm, tagText, type Term, type TermCategory } from '../vocabulary/terms';
 import type { Contact } from './contact';
-import { findLabelAfter, findLabelBefore } from './labels';
+import { findLabelAfter, findLabelBefore, findMisspelledLabel } from './labels';
 
 export interface PhoneNumber extends Contact {
   labelTerms: Term[];
@@ -20,6 +20,7 @@ const DIGIT_LOOKALIKES: Record<string, string> = { O: '0', o: '0', '○': '0', l
 const DIGIT_RUN = /(?:\(? ?\+ ?|\()?\d(?:(?: ?[-.()] ?| |\) ?[-.(] ?|[-.]\()?\d|(?<=(?<![\d-] ?)0\d{1,4}) ?\/ ?\d)+/g;
 /** Separates numbers that share one label. */
 const LIST_SEPARATOR = /^ ?(?:[/,、]|e|ou|or) ?$/;
+const COLUMN_END = /^\.? ?(?:[)\]\t|•·/,]|$)/;
 const MIN_DIGIT_COUNT = 6;
 const MIN_UNLABELED_DIGIT_COUNT = 7;
 const MAX_DIGIT_COUNT = 15;
@@ -83,6 +84,9 @@ export function findPhoneNumbers(row: Segment, isJapanese: boolean): PhoneNumber
   const ranges = [...text.matchAll(DIGIT_RUN)]
     .flatMap(({ 0: run, index }) => splitDigitRun(text, { start: index + run.search(/\S/), end: index + run.length }))
     .filter(({ start, end }) => countDigits(text.slice(start, end)) >= MIN_DIGIT_COUNT);
+  const hasLabelsAfter =
+    !findLabelBefore(text.slice(0, ranges[0]?.start), PHONE_LABELS) &&
+    ranges.every(({ end }) => findLabelAfter(text.slice(end), PHONE_LABELS));
   let consumedEnd = 0;
   let sharedTerms: Term[] = [];
   return ranges.flatMap(({ start, end }, index) => {
@@ -90,8 +94,10 @@ export function findPhoneNumbers(row: Segment, isJapanese: boolean): PhoneNumber
     const textBefore = text.slice(consumedEnd, start);
     const textAfter = text.slice(end, ranges[index + 1]?.end);
     const labelBefore = findLabelBefore(textBefore, PHONE_LABELS);
-    const labelAfter = findLabelAfter(textAfter, PHONE_LABELS);
-    if (!LIST_SEPARATOR.test(textBefore)) sharedTerms = labelBefore?.terms ?? [];
+    const nextLabel = findLabelAfter(textAfter, PHONE_LABELS);
+    const isOwnLabel = (hasLabelsAfter && ranges.length > 1) || COLUMN_END.test(textAfter.slice(nextLabel?.end));
+    const labelAfter = isOwnLabel ? nextLabel : undefined;
+    if (!LIST_SEPARATOR.test(textBefore)) sharedTerms = labelBefore?.terms ?? findMisspelledLabel(textBefore);
     const labelTerms = [...sharedTerms, ...(labelAfter?.terms ?? [])];
     const hasWordLabel = labelTerms.some((term) => term.text.length > 1) && !(isJapanese && countDigits(value) === 7);
     if (!hasWordLabel && !isPlausibleWithoutLabel(value, textBefore, textAfter, isJapanese)) return [];

@@ -90,11 +90,8 @@ export const NAME_MODEL: FieldModel = {
     cjkOnLatinCard: [-2, ({ isCjk }, { language }) => isCjk && language === 'en'],
     twoScripts: [-3, ({ isCjk, text }) => isCjk && /[A-Za-z]{2}/.test(text)],
     departmentSuffix: [-3, (candidate) => endsWithTerm(candidate, 'departmentSuffixes')],
-    separators: [
-      -3,
-      (candidate) =>
-        hasCjkNameShape(candidate) ? -0.6 * Number(candidate.text.includes('\t')) : countSeparators(candidate),
-    ],
+    separators: [-3, (candidate) => !hasCjkNameShape(candidate) && countSeparators(candidate)],
+    letterSpacing: [1.8, (candidate) => hasCjkNameShape(candidate) && countSeparators(candidate)],
     lineBreaks: [-2.5, countLineBreaks],
     wrappedHeadline: [
       3.5,

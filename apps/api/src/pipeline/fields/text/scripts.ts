@@ -9,6 +9,12 @@ export const ICON_CLASS = Object.values(ICON_CHARACTERS).join('');
 const CJK_CHARACTER = new RegExp(`[${CJK_CLASS}]`, 'u');
 const UNDECOMPOSED_LETTERS: Record<string, string> = { ß: 'ss', æ: 'ae', œ: 'oe', ø: 'o', ł: 'l', đ: 'd', ı: 'i' };
 
+/** Each variant kanji that names use, followed by its standard form. */
+const KANJI_VARIANT_PAIRS =
+  '髙高 﨑崎 𠮷吉 邊辺 邉辺 齋斉 齊斉 斎斉 澤沢 濱浜 濵浜 廣広 櫻桜 德徳 惠恵 眞真 嶋島 冨富 栁柳 瀨瀬 瀧滝 桒桑';
+const STANDARD_KANJI = new Map(KANJI_VARIANT_PAIRS.split(' ').map((pair) => [pair.slice(0, -1), pair.slice(-1)]));
+const FOLDABLE_CHARACTER = new RegExp(`[À-ɏḀ-ỿ${[...STANDARD_KANJI.keys()].join('')}]`, 'gu');
+
 export function hasCjk(text: string): boolean {
   return CJK_CHARACTER.test(text);
 }
@@ -18,11 +24,14 @@ export function countMatches(text: string, pattern: RegExp): number {
   return text.match(pattern)?.length ?? 0;
 }
 
-/** Returns `text` in lower case without Latin diacritics. Kana keep their voicing marks. */
+/** Returns `text` in lower case, without Latin diacritics and variant kanji. Kana keep their voicing marks. */
 export function foldText(text: string): string {
   return text
     .toLowerCase()
-    .replace(/[À-ɏḀ-ỿ]/g, (letter) => UNDECOMPOSED_LETTERS[letter] ?? letter.normalize('NFD').charAt(0));
+    .replace(
+      FOLDABLE_CHARACTER,
+      (letter) => STANDARD_KANJI.get(letter) ?? UNDECOMPOSED_LETTERS[letter] ?? letter.normalize('NFD').charAt(0),
+    );
 }
 
 /** Returns the folded runs of Latin letters in `text`. */
