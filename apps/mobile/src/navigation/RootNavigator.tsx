@@ -4,6 +4,7 @@ import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { useMemo, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { useSession } from '../hooks/useSession';
 import { useIsDesktop, useTheme, type Theme } from '../theme';
@@ -13,7 +14,7 @@ import { SignedInLayout } from './SignedInLayout';
 import { SignUpContext } from './SignUpContext';
 
 // Without this, the web build leaves the controls of inactive tabs in the keyboard's focus order.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 const Stack = createNativeStackNavigator();
 

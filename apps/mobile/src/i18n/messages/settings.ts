@@ -33,7 +33,7 @@ export const settings = defineMessages({
       verified: 'Verified',
       remove: 'Remove work e-mail',
       removeTitle: 'Remove {{email}}?',
-      removeMessage: 'Cards that show this address stop being linked to you.',
+      removeMessage: 'Cards that are already linked to you stay linked. New cards with this address no longer link.',
     },
     password: {
       title: 'Change password',
@@ -112,7 +112,7 @@ export const settings = defineMessages({
       verified: '確認済み',
       remove: '勤務先メールを削除',
       removeTitle: '{{email}} を削除しますか？',
-      removeMessage: 'このアドレスが記載された名刺との連携は解除されます。',
+      removeMessage: 'すでに連携している名刺はそのままです。今後、このアドレスの名刺は連携されません。',
     },
     password: {
       title: 'パスワードを変更',
