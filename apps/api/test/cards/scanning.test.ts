@@ -107,7 +107,9 @@ test('a stored photo is upright and has no metadata', async () => {
 
 test('each outline of a photo with several cards is stored as an image of that card alone', async () => {
   const member = await createMember(server);
-  const input = await sharp(photo).resize(560).toBuffer();
+  const input = await sharp(await readCardFixture('japanese-scan'))
+    .resize(560, 320, { fit: 'fill' })
+    .toBuffer();
   const deskPhoto = await sharp({ create: { width: 1400, height: 900, channels: 3, background: '#543' } })
     .composite([80, 760].map((left) => ({ input, left, top: 250 })))
     .jpeg()
