@@ -1,20 +1,29 @@
-import { build } from 'esbuild';
+import { build, type Plugin } from 'esbuild';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
-import { dependencies } from './package.json';
 
 const OUTPUT_DIRECTORY = join(import.meta.dirname, 'dist');
+
+/** Leaves packages in node_modules, except what Node cannot import as written: the shared TypeScript source and JSON. */
+const externalPackages: Plugin = {
+  name: 'external-packages',
+  setup({ onResolve }) {
+    onResolve({ filter: /^[^./]/ }, ({ path }) =>
+      path === '@deckle/shared' || path.endsWith('.json') ? undefined : { external: true },
+    );
+  },
+};
 
 await rm(OUTPUT_DIRECTORY, { recursive: true, force: true });
 await build({
   absWorkingDir: import.meta.dirname,
   entryPoints: [
-    'src/index.ts',
-    'src/worker.ts',
-    'src/cli.ts',
+    './src/index.ts',
+    './src/worker.ts',
+    './src/cli.ts',
     // Worker threads, which the bundles look for in their own directory.
-    'src/pipeline/image/heicWorker.js',
-    'src/runtime/watchdogWorker.ts',
+    './src/pipeline/image/heicWorker.js',
+    './src/runtime/watchdogWorker.ts',
   ],
   entryNames: '[name]',
   outdir: OUTPUT_DIRECTORY,
@@ -23,7 +32,6 @@ await build({
   format: 'esm',
   target: 'node20',
   sourcemap: true,
-  // The shared package is TypeScript source, so it is inlined.
-  external: Object.keys(dependencies).filter((name) => name !== '@deckle/shared'),
+  plugins: [externalPackages],
   logLevel: 'warning',
 });

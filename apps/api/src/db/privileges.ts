@@ -24,6 +24,8 @@ async function isStatementAllowed(db: Kysely<Tables>, statement: string): Promis
     return true;
   } catch (error) {
     if (hasErrorCode(error, 'ER_TABLEACCESS_DENIED_ERROR')) return false;
+    // The account has the privilege on another column.
+    if (hasErrorCode(error, 'ER_COLUMNACCESS_DENIED_ERROR')) return true;
     throw error;
   }
 }

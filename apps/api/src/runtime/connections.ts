@@ -14,7 +14,9 @@ interface ConnectionError extends NodeJS.ErrnoException {
 
 function createConnectionError(settingNames: string, { message, code, $metadata }: ConnectionError): OperationalError {
   const reason = $metadata?.httpStatusCode ? `HTTP status ${$metadata.httpStatusCode}` : message || code;
-  return new OperationalError(`${settingNames}: cannot connect with verified TLS 1.2 or later: ${reason}`);
+  return new OperationalError(
+    `${settingNames}: the connection, which requires verified TLS 1.2 or later, failed: ${reason}`,
+  );
 }
 
 export async function openDatabase(databaseUrl: string): Promise<DatabaseConnection> {
