@@ -26,7 +26,7 @@ export async function submitSignIn(page, { email, password }) {
   await page.locator('input[autocomplete="email"]').fill(email);
   const passwordInput = page.locator('input[autocomplete="current-password"]');
   await passwordInput.fill(password);
-  await passwordInput.press('Enter');
+  await Promise.all([page.waitForResponse('**/sync'), passwordInput.press('Enter')]);
   await expect(page).not.toHaveURL(/\/sign-in/);
 }
 

@@ -90,7 +90,7 @@ const useStyles = createStyles(({ colors, spacing, radius, shadows }) => ({
     backgroundColor: colors.surface,
   },
   header: { minHeight: 48, paddingRight: spacing.sm, paddingLeft: spacing.lg },
-  title: { flex: 1, paddingVertical: spacing.sm },
+  title: { flex: 1, marginVertical: spacing.sm },
   content: { paddingBottom: spacing.lg },
   padded: { gap: spacing.md, paddingHorizontal: spacing.lg },
   buttons: { justifyContent: 'flex-end', marginTop: spacing.sm },

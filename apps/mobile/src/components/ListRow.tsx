@@ -2,13 +2,17 @@ import { Switch } from '@gluestack-ui/themed';
 import type { ReactElement, ReactNode } from 'react';
 import { Platform, View } from 'react-native';
 import { createStyles, useTheme } from '../theme';
+import { Badge, type BadgeProps } from './Badge';
 import { Icon, type IconName } from './Icon';
+import { Row } from './Stack';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 interface RowContentProps {
   title: string;
   subtitle?: string;
+  /** Shown under the text. */
+  badge?: BadgeProps;
   icon?: IconName;
   /** An avatar or thumbnail, instead of `icon`. */
   leading?: ReactNode;
@@ -17,7 +21,7 @@ interface RowContentProps {
   isDestructive?: boolean;
 }
 
-function RowContent({ title, subtitle, icon, leading, trailing, isDestructive }: RowContentProps): ReactElement {
+function RowContent({ title, subtitle, badge, icon, leading, trailing, isDestructive }: RowContentProps): ReactElement {
   const styles = useStyles();
   return (
     <>
@@ -31,6 +35,11 @@ function RowContent({ title, subtitle, icon, leading, trailing, isDestructive }:
             {subtitle}
           </Text>
         ) : null}
+        {badge && (
+          <Row>
+            <Badge {...badge} />
+          </Row>
+        )}
       </View>
       {trailing}
     </>

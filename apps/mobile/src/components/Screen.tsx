@@ -2,7 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { use, useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useGoBack } from '../navigation/useGoBack';
 import { createStyles, sizes, spacing, useIsDesktop } from '../theme';
@@ -57,6 +57,8 @@ export function Screen({
       {!isDesktop && <OfflineNotice />}
       {isScrollable ? (
         <ScrollView
+          // A screen with no control in its content must still scroll by keyboard.
+          {...(Platform.OS === 'web' && { tabIndex: 0 })}
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={[
             styles.column,

@@ -51,6 +51,7 @@ export function TextInput({
   const [isRevealed, setIsRevealed] = useState(false);
   const isPassword = kind === 'password' || kind === 'newPassword';
   const isInvalid = Boolean(errorMessage);
+  const activeColor = isInvalid ? colors.danger : colors.primary;
   const description = errorMessage ?? hint;
 
   return (
@@ -58,7 +59,14 @@ export function TextInput({
       <Text variant="label" color="textMuted">
         {label}
       </Text>
-      <Input isInvalid={isInvalid} style={[styles.frame, isFocused && styles.focused, isInvalid && styles.invalid]}>
+      <Input
+        isInvalid={isInvalid}
+        style={[
+          styles.frame,
+          (isFocused || isInvalid) && { borderColor: activeColor },
+          isFocused && { boxShadow: `0 0 0 1px ${activeColor}` },
+        ]}
+      >
         <InputField
           autoComplete="off"
           {...INPUT_KINDS[kind]}
@@ -111,8 +119,6 @@ const useStyles = createStyles(({ colors, spacing, radius, sizes, fonts, typogra
     borderColor: colors.inputBorder,
     backgroundColor: colors.surface,
   },
-  focused: { borderColor: colors.primary, boxShadow: `0 0 0 1px ${colors.primary}` },
-  invalid: { borderColor: colors.danger },
   input: {
     ...fonts.regular,
     flex: 1,

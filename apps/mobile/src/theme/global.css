@@ -16,3 +16,8 @@ html {
 [aria-modal] :is(input:not([role='switch']), textarea):focus-visible {
   outline: none;
 }
+
+/* As on a phone, a word that is wider than its container breaks instead of widening the layout. */
+:is(#root, [aria-modal]) [dir='auto'] {
+  overflow-wrap: anywhere;
+}

@@ -31,7 +31,7 @@ test('cards are listed newest first with their status, and can be sorted', async
   database.addCard(user, {}, { status: 'failed', failureReason: 'no_text' });
   database.addCard(user, {}, { status: 'processing' });
   await renderApp();
-  await expectRows(['New card', 'Unread card', 'Bea Holm', 'Ari Levi']);
+  await expectRows(['New card', 'Untitled card', 'Bea Holm', 'Ari Levi']);
   const expectedBadges = [/Digitising…/, /Couldn’t read/, /Linked member/, /1 field to check/];
   screen.getAllByTestId('card-row').forEach((row, index) => expect(row).toHaveTextContent(expectedBadges[index]));
 

@@ -1,5 +1,6 @@
 import { accountEndpoints, commonErrors } from '@deckle/shared';
 import { act, screen, waitFor } from '@testing-library/react-native';
+import { Platform } from 'react-native';
 import { darkTheme } from '../../src/theme';
 import { setOnline } from '../support/device';
 import { renderApp } from '../support/renderApp';
@@ -12,7 +13,9 @@ test('a switch saves its setting, and moves back with a message if that fails', 
   server.failNext(accountEndpoints.updateAccount, commonErrors.unavailable);
   await setSwitch('Operator review', false);
   await expectText(commonErrors.unavailable.en);
-  await waitFor(() => expect(screen.getByLabelText('Operator review')).toBeChecked());
+  await waitFor(() =>
+    expect(screen.getByLabelText('Operator review')).toHaveProp(Platform.OS === 'android' ? 'on' : 'value', true),
+  );
 
   await setSwitch('Operator review', false);
   await waitFor(() => expect(user.isOperatorReviewEnabled).toBe(false));

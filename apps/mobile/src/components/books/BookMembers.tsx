@@ -2,7 +2,7 @@ import type { BookMember } from '@deckle/shared';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Avatar, Badge, IconButton, ListRow, QueryView, Section, SettingsRow, useConfirm, useToast } from '..';
+import { Avatar, IconButton, ListRow, QueryView, Section, SettingsRow, useConfirm, useToast } from '..';
 import { useBookMembers, useRemoveBookMember } from '../../api/books';
 import { useCurrentUser } from '../../hooks/useSession';
 
@@ -25,16 +25,14 @@ export function BookMembers({ bookId, isAdmin }: { bookId: string; isAdmin: bool
     if (isConfirmed) await removeMember.mutateAsync({ bookId, userId }).catch(showError);
   }
 
-  function renderTrailing(member: BookMember): ReactNode {
-    if (member.role === 'admin') return <Badge tone="success" label={t('admin')} />;
+  function renderRemoveButton(member: BookMember): ReactNode {
+    if (!isAdmin || member.role === 'admin') return null;
     return (
-      isAdmin && (
-        <IconButton
-          icon="person-remove-outline"
-          label={t('book.remove.label', { name: member.displayName })}
-          onPress={() => confirmRemoval(member)}
-        />
-      )
+      <IconButton
+        icon="person-remove-outline"
+        label={t('book.remove.label', { name: member.displayName })}
+        onPress={() => confirmRemoval(member)}
+      />
     );
   }
 
@@ -55,7 +53,8 @@ export function BookMembers({ bookId, isAdmin }: { bookId: string; isAdmin: bool
               leading={<Avatar name={member.displayName} />}
               title={member.userId === user.id ? t('book.you', { name: member.displayName }) : member.displayName}
               subtitle={member.email}
-              trailing={renderTrailing(member)}
+              badge={member.role === 'admin' ? { tone: 'success', label: t('admin') } : undefined}
+              trailing={renderRemoveButton(member)}
             />
           ))}
         </Section>

@@ -3,18 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAddBookMember, useBookMembers } from '../../api/books';
 import { useOrganisationMembers } from '../../api/organisation';
-import {
-  Avatar,
-  Badge,
-  Button,
-  EmptyState,
-  ListRow,
-  QueryView,
-  Screen,
-  SearchBar,
-  Section,
-  useToast,
-} from '../../components';
+import { Avatar, Button, EmptyState, ListRow, QueryView, Screen, SearchBar, Section, useToast } from '../../components';
 import { useDebouncedValue } from '../../hooks/useDebouncedValue';
 import type { ScreenProps } from '../../navigation/types';
 
@@ -66,9 +55,7 @@ function ColleagueRow({
   const { t } = useTranslation('books', { keyPrefix: 'picker' });
   const { showError } = useToast();
   const addMember = useAddBookMember();
-  const trailing = isMember ? (
-    <Badge tone="success" icon="checkmark" label={t('added')} />
-  ) : (
+  const addButton = (
     <Button
       variant="secondary"
       isCompact
@@ -78,5 +65,13 @@ function ColleagueRow({
       onPress={() => addMember.mutate({ bookId, userId }, { onError: showError })}
     />
   );
-  return <ListRow leading={<Avatar name={displayName} />} title={displayName} subtitle={email} trailing={trailing} />;
+  return (
+    <ListRow
+      leading={<Avatar name={displayName} />}
+      title={displayName}
+      subtitle={email}
+      badge={isMember ? { tone: 'success', icon: 'checkmark', label: t('added') } : undefined}
+      trailing={!isMember && addButton}
+    />
+  );
 }
