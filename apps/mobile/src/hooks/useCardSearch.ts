@@ -1,7 +1,7 @@
 import { PERSONAL_BOOK_ID } from '@deckle/shared';
 import { useDeferredValue, useEffect, useMemo } from 'react';
 import { useServerSearch } from '../api/cards';
-import { prepareSearchText, searchCards, type CardSearchResult } from '../store/cardSearch';
+import { prepareSearchIndex, prepareSearchText, searchCards, type CardSearchResult } from '../store/cardSearch';
 import { useAppSelector } from '../store/DataProvider';
 import type { CardSortOrder, LocalCard } from '../store/types';
 import { useCards } from './useCards';
@@ -16,7 +16,9 @@ function useSearchPreparation(cards: LocalCard[]): void {
     let offset = 0;
     const timer = setInterval(() => {
       prepareSearchText(cards.slice(offset, (offset += PREPARATION_BATCH_SIZE)));
-      if (offset >= cards.length) clearInterval(timer);
+      if (offset < cards.length) return;
+      clearInterval(timer);
+      prepareSearchIndex(cards);
     }, PREPARATION_INTERVAL_MS);
     return () => clearInterval(timer);
   }, [cards]);

@@ -1,5 +1,6 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { createId } from '../lib/ids';
+import { deleteTemporaryPhotos } from '../lib/imageStore';
 import type { CardPhotos } from '../lib/photos';
 import { useDataLayer } from '../store/DataProvider';
 import { queueChanges } from '../store/outbox';
@@ -30,6 +31,9 @@ export function useScanBatch(options: ScanOptions): ScanBatch {
   const { store } = useDataLayer();
   const [batchCards, setBatchCards] = useState<BatchCard[]>([]);
   const [memoText, setMemoText] = useState('');
+  // The queue has its own copies of the earlier batches' photos.
+  useEffect(() => deleteTemporaryPhotos(), []);
+
   return {
     cardCount: batchCards.length,
     memoText,

@@ -54,7 +54,7 @@ export function createImageStore(name: string, { isEvictable }: ImageStoreOption
     getUri: async (key) => findFile(key)?.uri ?? null,
     getBlob: async (key) => findFile(key),
     listKeys: async () =>
-      directory.exists ? directory.list().map((file) => Paths.basename(file.uri, FILE_EXTENSION)) : [],
+      directory.exists ? directory.list().map((file) => file.name.slice(0, -FILE_EXTENSION.length)) : [],
     async delete(keys) {
       for (const key of keys) findFile(key)?.delete();
     },

@@ -3,6 +3,8 @@ import { createId } from '../lib/ids';
 import type { AppStore } from './createStore';
 import { getCardBookId } from './localCards';
 import { queueChanges } from './outbox';
+import { selectCard } from './selectors';
+import type { Change } from './types';
 
 /** The writes that work offline. Each resolves once the change is stored on the device. */
 export interface CardActions {
@@ -27,16 +29,17 @@ export function createCardActions(store: AppStore): CardActions {
     editCard: (cardId, edit) => queueChanges(store, [{ type: 'editCard', cardId, ...edit }]),
     declineMerge: (cardId) => queueChanges(store, [{ type: 'declineMerge', cardId }]),
     async deleteCards(cardIds) {
-      const { cards } = store.getState();
+      const previousState = store.getState();
+      const restorations = cardIds.map((cardId): Change => ({
+        type: 'restoreCard',
+        cardId,
+        card: selectCard(previousState, cardId),
+      }));
       await queueChanges(
         store,
         cardIds.map((cardId) => ({ type: 'deleteCard', cardId })),
       );
-      return () =>
-        queueChanges(
-          store,
-          cardIds.map((cardId) => ({ type: 'restoreCard', cardId, card: cards[cardId] })),
-        );
+      return () => queueChanges(store, restorations);
     },
     addMemo: (cardIds, text) =>
       queueChanges(

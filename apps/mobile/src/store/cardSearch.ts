@@ -37,35 +37,46 @@ const getEmailSearchText = memoizeByIdentity((fields: LocalCard['fields']) =>
 );
 const getMemoSearchText = memoizeByIdentity((memo: LocalMemo) => createValueSearchText(memo.text));
 
-const getIndex = memoizeByIdentity(
-  (cards: LocalCard[]) =>
-    new Fuse(
-      cards.map(({ fields }) => getCardSearchText(fields)),
-      { useExtendedSearch: true, isCaseSensitive: true, shouldSort: false, ignoreFieldNorm: true },
-    ),
+/** The e-mail address and the memos of a card in one string, which rules out most cards with one comparison. */
+const getOtherSearchText = memoizeByIdentity(({ fields, memos }: LocalCard) =>
+  [getEmailSearchText(fields), ...memos.map(getMemoSearchText)].join(''),
 );
+
+const getIndex = memoizeByIdentity((cards: LocalCard[]) => ({
+  fuse: new Fuse(
+    cards.map(({ fields }) => getCardSearchText(fields)),
+    { useExtendedSearch: true, isCaseSensitive: true, shouldSort: false },
+  ),
+  otherSearchTexts: cards.map(getOtherSearchText),
+  /** The matching card indexes for each pattern of the last query. A keystroke changes only one of them. */
+  lastMatches: new Map<string, number[]>(),
+}));
 
 /** Normalises the text of `cards` ahead of time, so that the first keystroke does not pay for it. */
 export function prepareSearchText(cards: LocalCard[]): void {
-  for (const { fields, memos } of cards) {
-    getCardSearchText(fields);
-    getEmailSearchText(fields);
-    memos.forEach(getMemoSearchText);
+  for (const card of cards) {
+    getCardSearchText(card.fields);
+    getOtherSearchText(card);
   }
 }
 
-/** Returns, per card, the number of `terms` that it matches. The `'` operator is an exact substring match. */
-function countMatchedTerms(cards: LocalCard[], terms: string[][]): Uint16Array {
-  const matchCounts = new Uint16Array(cards.length);
-  for (const [termIndex, alternatives] of terms.entries()) {
-    const pattern = alternatives.map((alternative) => `'${escapeOperators(alternative)}`).join(' | ');
-    const results = getIndex(cards)
-      .search(pattern)
-      .filter(({ refIndex }) => matchCounts[refIndex] === termIndex);
-    for (const { refIndex } of results) matchCounts[refIndex] = termIndex + 1;
-    if (results.length === 0) break;
+export function prepareSearchIndex(cards: LocalCard[]): void {
+  getIndex(cards);
+}
+
+/** Returns, per card, the number of distinct `terms` that it lacks. The `'` operator is an exact substring match. */
+function countMissingTerms(cards: LocalCard[], terms: string[][]): Uint16Array {
+  const index = getIndex(cards);
+  const patterns = terms.map((alternatives) => alternatives.map((text) => `'${escapeOperators(text)}`).join(' | '));
+  const findMatches = (pattern: string): number[] =>
+    index.lastMatches.get(pattern) ?? index.fuse.search(pattern).map(({ refIndex }) => refIndex);
+  index.lastMatches = new Map(patterns.map((pattern) => [pattern, findMatches(pattern)]));
+
+  const missingCounts = new Uint16Array(cards.length).fill(index.lastMatches.size);
+  for (const cardIndexes of index.lastMatches.values()) {
+    for (const cardIndex of cardIndexes) missingCounts[cardIndex] = (missingCounts[cardIndex] ?? 0) - 1;
   }
-  return matchCounts;
+  return missingCounts;
 }
 
 /** Returns a pattern for the digits of `query` with any separators between them, or `null` if it is no phone number. */
@@ -77,15 +88,18 @@ function createPhonePattern(query: string): RegExp | null {
   return new RegExp(digits.join('\\D*').replace(/^0(?!\\D\*0)/, '(?:0|\\+\\d{1,3})'));
 }
 
-function findOtherMatch(card: LocalCard, terms: string[][], phonePattern: RegExp | null): OtherMatch | undefined {
-  const { fields, memos } = card;
-  const memo = memos.find((candidate) => matchesSearchQuery(getMemoSearchText(candidate), terms));
+function findTextMatch(card: LocalCard, terms: string[][]): OtherMatch | undefined {
+  const memo = card.memos.find((candidate) => matchesSearchQuery(getMemoSearchText(candidate), terms));
   if (memo) return { card, kind: 'memo', text: memo.text };
-  if (fields.email && matchesSearchQuery(getEmailSearchText(fields), terms))
-    return { card, kind: 'email', text: fields.email };
-  const phone =
-    phonePattern && PHONE_FIELD_KEYS.map((key) => fields[key]).find((value) => value && phonePattern.test(value));
-  return phone ? { card, kind: 'phone', text: phone } : undefined;
+  const { email } = card.fields;
+  return email && matchesSearchQuery(getEmailSearchText(card.fields), terms)
+    ? { card, kind: 'email', text: email }
+    : undefined;
+}
+
+function findPhoneMatch(card: LocalCard, pattern: RegExp): OtherMatch | undefined {
+  const text = PHONE_FIELD_KEYS.map((key) => card.fields[key]).find((value) => value && pattern.test(value));
+  return text ? { card, kind: 'phone', text } : undefined;
 }
 
 /** Searches `cards`, keeping their order. `result.cards` is what the server's search returns for `query`. */
@@ -94,7 +108,8 @@ export function searchCards(cards: LocalCard[], query: string): CardSearchResult
   if (terms.length === 0) return { cards, otherMatches: [], getMatchRanges: findNoRanges };
 
   const phonePattern = createPhonePattern(query);
-  const matchCounts = countMatchedTerms(cards, terms);
+  const missingCounts = countMissingTerms(cards, terms);
+  const { otherSearchTexts } = getIndex(cards);
   const result: CardSearchResult = {
     cards: [],
     otherMatches: [],
@@ -105,8 +120,10 @@ export function searchCards(cards: LocalCard[], query: string): CardSearchResult
     },
   };
   cards.forEach((card, index) => {
-    if (matchCounts[index] === terms.length) return result.cards.push(card);
-    const otherMatch = findOtherMatch(card, terms, phonePattern);
+    if (missingCounts[index] === 0) return result.cards.push(card);
+    const otherMatch =
+      (matchesSearchQuery(otherSearchTexts[index] ?? '', terms) && findTextMatch(card, terms)) ||
+      (phonePattern && findPhoneMatch(card, phonePattern));
     if (otherMatch) result.otherMatches.push(otherMatch);
   });
   return result;

@@ -33,10 +33,6 @@ export function getMediaQueryKey(path: string | null | undefined): unknown[] {
   return ['media', path];
 }
 
-function hasRemovedCards({ cards: previousCards }: RootState, { cards }: RootState): boolean {
-  return cards !== previousCards && Object.keys(previousCards).some((cardId) => !cards[cardId]);
-}
-
 function subscribeToFocus(listener: (isFocused: boolean) => void): () => void {
   const subscription = AppState.addEventListener('change', (appState) => listener(appState !== 'background'));
   return () => subscription.remove();
@@ -64,15 +60,17 @@ export function createDataLayer(): DataLayer {
 
   async function deleteUnusedFiles(previousState: RootState): Promise<void> {
     const state = store.getState();
-    if (state.scans !== previousState.scans) await deleteReleasedPhotos(store, previousState);
     const hasAccountChanged = state.session.user?.id !== previousState.session.user?.id;
     if (hasAccountChanged) {
       deleteSharedFiles();
       deleteTemporaryPhotos();
     }
-    if (!hasAccountChanged && !hasRemovedCards(previousState, state)) return;
-    const deletedPaths = new Set<unknown>(await pruneImages(store.getState));
-    queryClient.removeQueries({ predicate: ({ queryKey }) => deletedPaths.has(queryKey[1]) });
+    const [deletedPaths] = await Promise.all([
+      pruneImages(previousState, state),
+      (hasAccountChanged || state.scans !== previousState.scans) && deleteReleasedPhotos(store, previousState),
+    ]);
+    const deletedPathSet = new Set<unknown>(deletedPaths);
+    queryClient.removeQueries({ predicate: ({ queryKey }) => deletedPathSet.has(queryKey[1]) });
   }
 
   /** A sign-out without a connection is completed at the next start or reconnection. */

@@ -1,11 +1,11 @@
-import { commonErrors, MAX_BATCH_SIZE, mediaEndpoints, type CardImages } from '@deckle/shared';
+import { commonErrors, MAX_BATCH_SIZE, mediaEndpoints, type CardImages, type SyncedCard } from '@deckle/shared';
 import { callApi, downloadBytes } from '../api/client';
 import { createApiError, isRejection } from '../api/errors';
-import { splitIntoBatches } from '../lib/collections';
+import { memoizeByIdentity, splitIntoBatches } from '../lib/collections';
 import { createImageStore } from '../lib/imageStore';
 import { SCAN_PATH_PREFIX } from './localCards';
 import { scanImageStore } from './scanQueue';
-import { selectCards } from './selectors';
+import { selectCachedCards } from './selectors';
 import type { SessionScope } from './sessionScope';
 import type { RootState } from './types';
 
@@ -46,13 +46,19 @@ export async function loadImageUri(path: string, signal: AbortSignal): Promise<s
   return mediaImageStore.getUri(path);
 }
 
-export async function prefetchThumbnails({ getState, signal }: SessionScope): Promise<void> {
-  const storedPaths = new Set(await mediaImageStore.listKeys());
-  const missingPaths = selectCards(getState())
-    .slice(0, PREFETCHED_CARD_COUNT)
-    .flatMap(({ thumbnailPath, uploadState }) =>
-      thumbnailPath && !uploadState && !storedPaths.has(thumbnailPath) ? [thumbnailPath] : [],
-    );
+/** The paths that need no download, per session. Listing thousands of files at each change would block the UI. */
+const getPrefetchedPaths = memoizeByIdentity(async (_scope: SessionScope) => new Set(await mediaImageStore.listKeys()));
+
+export async function prefetchThumbnails(scope: SessionScope): Promise<void> {
+  const { getState, signal } = scope;
+  const prefetchedPaths = await getPrefetchedPaths(scope);
+  const requiredPaths = new Set(
+    selectCachedCards(getState())
+      .slice(0, PREFETCHED_CARD_COUNT)
+      .flatMap(({ thumbnailPath }) => thumbnailPath ?? []),
+  );
+  for (const path of prefetchedPaths) if (!requiredPaths.has(path)) prefetchedPaths.delete(path);
+  const missingPaths = [...requiredPaths].filter((path) => !prefetchedPaths.has(path));
   const skipRejection = (error: unknown): void => {
     if (!isRejection(error)) throw error;
   };
@@ -60,26 +66,36 @@ export async function prefetchThumbnails({ getState, signal }: SessionScope): Pr
     const { urls } = await callApi(mediaEndpoints.signMediaUrls, { body: { paths }, signal });
     for (const concurrentPaths of splitIntoBatches(paths, PREFETCH_CONCURRENCY)) {
       await Promise.all(concurrentPaths.map((path) => downloadImage(path, urls[path], signal).catch(skipRejection)));
+      for (const path of concurrentPaths) prefetchedPaths.add(path);
     }
   }
 }
 
-function listImagePaths(card: CardImages): (string | null)[] {
-  return [
-    card.frontImagePath,
-    card.backImagePath,
-    card.frontRectifiedPath,
-    card.backRectifiedPath,
-    card.thumbnailPath,
-    ...card.mergedImagePaths,
-  ];
+function listImagePaths(card: CardImages): string[] {
+  const paths = [card.frontImagePath, card.backImagePath, card.frontRectifiedPath, card.backRectifiedPath];
+  return [...paths, card.thumbnailPath, ...card.mergedImagePaths].filter((path) => path !== null);
 }
 
-/** Deletes each stored image that no cached card refers to, and returns the deleted paths. */
-export async function pruneImages(getState: () => RootState): Promise<string[]> {
-  const storedPaths = await mediaImageStore.listKeys();
-  const referencedPaths = new Set(Object.values(getState().cards).flatMap(listImagePaths));
-  const orphanedPaths = storedPaths.filter((path) => !referencedPaths.has(path));
+/** Deletes the images that the cache stopped referring to between `previousState` and `state`. Returns their paths. */
+export async function pruneImages(previousState: RootState, state: RootState): Promise<string[]> {
+  // Losing a book or the account also concerns images of no cached card, such as those viewed in the trash.
+  const hasLostAccess =
+    state.session.user?.id !== previousState.session.user?.id ||
+    previousState.sync.books.some((book) => !state.sync.books.some(({ id }) => id === book.id));
+  if (!hasLostAccess && state.cards === previousState.cards) return [];
+
+  const listDroppedPaths = (card: SyncedCard): string[] => {
+    const nextCard = state.cards[card.id];
+    return nextCard === card
+      ? []
+      : listImagePaths(card).filter((path) => !nextCard || !listImagePaths(nextCard).includes(path));
+  };
+  const candidatePaths = hasLostAccess
+    ? await mediaImageStore.listKeys()
+    : Object.values(previousState.cards).flatMap(listDroppedPaths);
+  if (candidatePaths.length === 0) return [];
+  const referencedPaths = new Set(Object.values(state.cards).flatMap(listImagePaths));
+  const orphanedPaths = candidatePaths.filter((path) => !referencedPaths.has(path));
   await mediaImageStore.delete(orphanedPaths);
   return orphanedPaths;
 }

@@ -85,8 +85,10 @@ function listImageKeys(state: RootState): string[] {
 
 /** Deletes the photos that left the queue since `previousState`, once the queue on disk no longer refers to them. */
 export async function deleteReleasedPhotos(store: AppStore, previousState: RootState): Promise<void> {
+  // A sign-out also removes any photo that a crash left behind before it was queued.
+  const candidateKeys = store.getState().session.user ? listImageKeys(previousState) : await scanImageStore.listKeys();
   const queuedKeys = new Set(listImageKeys(store.getState()));
-  const releasedKeys = listImageKeys(previousState).filter((imageKey) => !queuedKeys.has(imageKey));
+  const releasedKeys = candidateKeys.filter((imageKey) => !queuedKeys.has(imageKey));
   if (releasedKeys.length === 0) return;
   await store.flush();
   await scanImageStore.delete(releasedKeys);

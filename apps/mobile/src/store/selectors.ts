@@ -35,7 +35,7 @@ const selectAffectedCards = createSelector(
   applyQueues,
 );
 
-const selectCachedCards = createSelector([(state) => state.cards], (cards) =>
+export const selectCachedCards = createSelector([(state) => state.cards], (cards) =>
   Object.values(cards).sort(compareByNewest),
 );
 

@@ -19,7 +19,7 @@ export type Change = { cardId: string } & (
   | ({ type: 'editCard' } & CardEdit)
   | { type: 'declineMerge' }
   | { type: 'deleteCard' }
-  /** `card` is the cached card from before the deletion, which is shown until the server has restored it. */
+  /** `card` is the card from before the deletion, which is shown until the server has restored it. */
   | { type: 'restoreCard'; card?: SyncedCard }
   | { type: 'createMemo'; memoId: string; text: string }
   | { type: 'updateMemo'; memoId: string; text: string }

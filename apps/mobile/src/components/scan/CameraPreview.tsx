@@ -1,5 +1,5 @@
 import { CameraView, useCameraPermissions } from 'expo-camera';
-import { useEffect, useImperativeHandle, useRef, type ReactNode } from 'react';
+import { useEffect, useImperativeHandle, useLayoutEffect, useRef, type ReactNode } from 'react';
 import { AppState, StyleSheet, View } from 'react-native';
 import type { Size } from '../../lib/cropGeometry';
 import { cropToPreview } from '../../lib/photos';
@@ -11,7 +11,8 @@ export function CameraPreview({ ref, isTorchOn, onStateChange, children }: Camer
   const [permission, , refreshPermission] = useCameraPermissions({ request: true });
   const isGranted = permission?.granted;
 
-  useEffect(() => onStateChange(isGranted === false ? 'denied' : 'starting'), [isGranted, onStateChange]);
+  // A passive effect could run after the camera has reported that it is ready.
+  useLayoutEffect(() => onStateChange(isGranted === false ? 'denied' : 'starting'), [isGranted, onStateChange]);
 
   // The user may come back from the system settings with the permission granted.
   useEffect(() => {

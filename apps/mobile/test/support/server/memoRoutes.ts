@@ -28,6 +28,6 @@ export function addMemoRoutes(server: MemoryServer) {
     Object.assign(requireOwnMemo(user, params.id, false), body, { updatedAt: database.getTimestamp() }),
   );
   server.route(memoEndpoints.deleteMemo, ({ user, params }) => {
-    if (database.memos.has(params.id)) database.memos.delete(requireOwnMemo(user, params.id, true).id);
+    database.memos.delete(requireOwnMemo(user, params.id, true).id);
   });
 }
