@@ -5,8 +5,9 @@ import { NAME_VARIANTS, type JapaneseNouns } from './hanCharacters';
 import { drawContactText, drawPhoneNumber } from './latinText';
 import { drawBoolean, drawChoice, drawDigits, drawInteger, drawItem, drawString, drawWeighted } from './random';
 
-const CONFUSABLE_KATAKANA = 'バパビピブプベペボポァアィイェエォオッツシソンャヤュユョヨー';
+const CONFUSABLE_KATAKANA = 'バパビピブプベペボポァアィイェエォオッツシソンャヤュユョヨーヴ';
 const CONFUSABLE_HIRAGANA = 'ばぱびぴぶぷべぺぼぽっつゃやゅゆょよ';
+const PLAIN_HIRAGANA = HIRAGANA.replace(/[っゃゅょぱぴぷぺぽ]/g, '');
 const JAPANESE_NUMBER_PATTERNS = '0#-####-####;0##（###）####;（0##）###-####;0#0-####-####;0##(###)####';
 
 function convertToKanjiNumerals(text: string): string {
@@ -32,6 +33,7 @@ export function createJapaneseTextGenerator(nouns: JapaneseNouns): (isVertical: 
     /^[ァ-ー]+$/.test(noun),
   );
   const hiraganaWords = allNouns.filter((noun) => /[ぁ-ん]{2}/.test(noun));
+  const kanaNames = nouns.names.filter((name) => /[ぁ-ん]/.test(name));
   const lookalikeWords = allNouns.filter((noun) => /[力工夕卜口二八一才千ヶ々]/.test(noun));
   const drawWord = (): string =>
     drawWeighted([
@@ -63,6 +65,8 @@ export function createJapaneseTextGenerator(nouns: JapaneseNouns): (isVertical: 
       [1, () => `${drawNumber('#-#')} ${drawWord()}${drawChoice('ビル;タワー;')}${drawNumber('#階; ##F;#F;###号室')}`],
       [isVertical ? 3 : 1, () => drawPhoneLabel() + drawNumber(JAPANESE_NUMBER_PATTERNS) + drawChoice(';;;;（代）')],
       [1, () => `${toHiragana(drawItem(loanwords))} ${drawString(HIRAGANA + CONFUSABLE_HIRAGANA, 3, 5)}`],
+      [1, () => `${drawString(PLAIN_HIRAGANA, 1, 4)} ${drawString(PLAIN_HIRAGANA, 0, 3)}`],
+      [0.5, () => `${drawItem(nouns.names)} ${drawItem(kanaNames)}`],
       [1.5, () => drawString(KATAKANA + CONFUSABLE_KATAKANA.repeat(3), 5, 10)],
       [
         0.6,

@@ -7,6 +7,11 @@ import { drawBoolean, drawItem } from './random';
 
 const EXCLUDED_FONTS =
   /Keyboard|Initials|Awesome|Icons|Math|Tamil|Hairline|Thin|Outline|Style Std|Code Latin|Mplus Code|\[/;
+/** Most of TeX Live's fonts are for mathematics or ancient scripts. These are popular on business cards. */
+const TEX_LIVE_FAMILIES =
+  /^(Alegreya|Archiv0|Arvo|Bitter|Chivo|Cinzel|Cormorant Garamond|Crimson Pro|Cuprum|EB Garamond|Fira Sans|Forum|IBM Plex (Mono|Sans|Serif)|Josefin Sans|Libre (Baskerville|Bodoni|Caslon Text|Franklin)|Marcellus|Merriweather( Sans)?|Miama Nueva|Montserrat|Nunito|Overlock|Playfair Display|Poiret One|Raleway|Rosario|Source S\w+ Pro|Spectral|Theano Didot)$/;
+const CAPITALS_ONLY_FAMILIES = /Bebas|Cinzel/;
+const OLD_STYLE_FIGURE_FAMILIES = /Alegreya|Garamond|Merriweather|Playfair|Raleway|Vollkorn/;
 const CODE_POINT_COUNT = 0x21000;
 const ICON_DIRECTORY = '@expo/vector-icons/build/vendor/react-native-vector-icons';
 const ICON_SETS =
@@ -57,24 +62,28 @@ function parseCharset(charset: string): Uint8Array {
 
 export function listFonts(shareDirectory: string): Font[] {
   const format = '%{index}\t%{file}\t%{family[0]}\t%{charset}\n';
-  const directories = ['fonts', 'texmf/fonts'].map((name) => join(shareDirectory, name));
+  const directories = ['fonts', 'texmf/fonts', 'texlive/texmf-dist/fonts'].map((name) => join(shareDirectory, name));
   const rows = execFileSync('fc-scan', ['--format', format, ...directories], { encoding: 'utf8', maxBuffer: 2 ** 28 });
   return [...rows.matchAll(/^0\t(.+\.(?:otf|ttf|ttc))\t(.+)\t(.+)$/gm)]
     .map(([, path = '', family = '', charset = '']) => {
       const codePoints = parseCharset(charset);
+      if (CAPITALS_ONLY_FAMILIES.test(family)) codePoints.fill(0, 'a'.charCodeAt(0), '{'.charCodeAt(0));
       return { path, family, codePoints, isCjk: codePoints['山'.charCodeAt(0)] === 1 };
     })
     .filter(({ path, family }) => !EXCLUDED_FONTS.test(path + family))
+    .filter(({ path, family }) => !path.includes('/texlive/') || TEX_LIVE_FAMILIES.test(family))
     .sort((first, second) => first.path.localeCompare(second.path));
 }
 
-/** Draws a font that has every glyph of `text`. Upright styles and families with many weights are preferred. */
+/** Draws a font that has every glyph of `text`. Upright styles and old-style figures get extra weight. */
 export function drawFont(fonts: Font[], text: string): Font | undefined {
   const required = [...text.replace(/\s/g, '')].map((character) => character.codePointAt(0) ?? 0);
   const usable = fonts.filter(({ codePoints }) => required.every((codePoint) => codePoints[codePoint]));
   if (usable.length === 0) return undefined;
   const families = usable.map(({ family }) => family);
-  const family = drawItem(drawBoolean(0.5) ? families : [...new Set(families)]);
+  const oldStyleFamilies = families.filter((name) => OLD_STYLE_FIGURE_FAMILIES.test(name));
+  const isOldStyle = oldStyleFamilies.length > 0 && drawBoolean(/\d\d/.test(text) ? 0.16 : 0.07);
+  const family = drawItem(isOldStyle ? oldStyleFamilies : drawBoolean(0.5) ? families : [...new Set(families)]);
   const styles = usable.filter((font) => font.family === family);
   const uprightStyles = styles.filter(({ path }) => !/italic|oblique|black|heavy|extra/i.test(path));
   return drawItem(uprightStyles.length > 0 && drawBoolean(0.7) ? uprightStyles : styles);

@@ -8,6 +8,7 @@ const UNREADABLE_LOCALES = 'ko;ko;ko;ru;uk;el;ar;fa;he;th;ne;vi';
 const PHONE_LABELS = 'Tel;TEL;Tel.;Tél.;Phone;Fax;FAX;Mobile;Mob;Cell;Móvil;Direct;Office;T;F;M;P;C;O;D;t;f;m;Tel/Fax';
 const PHONE_PATTERNS =
   '+## ## #### ####;(###) ###-####;###.###.####;+## (0)## ### ####;0#-####-####;+1 ### ### ####;0# ## ## ## ##;(##) #####-####;+##-#-####-####;0### / ######-##;###-#### ext. ###;#### #### x##;0#0(####)####;+###########;1#1 11# #11#';
+const COMMON_ACCENTED_LETTERS = 'áàâãäåçéèêëíîñóôõöøúü';
 const SEPARATORS = ', ;, ; ;   ; | ; · ; • ; - ; – ; / ;  |  ; & ';
 
 function drawFaker(locales: string): Faker {
@@ -73,22 +74,25 @@ function drawPhrase(faker: Faker): string {
 
 /** Real words have too few accents to train on, and would teach the head to guess them from the spelling. */
 function addAccents(text: string): string {
+  const hasRareAccents = drawBoolean(0.3);
   return text.replace(/[a-z]/gi, (letter) => {
     const base = letter.toLowerCase();
     const variants = [...ACCENTED_LETTERS].filter((accented) => accented.normalize('NFD').startsWith(base));
     variants.push(...({ a: 'æ', d: 'đ', i: 'ı', l: 'ł', o: 'øœ', s: 'ß' }[base] ?? ''));
-    if (variants.length === 0 || !drawBoolean(0.3)) return letter;
-    return letter === base ? drawItem(variants) : drawItem(variants).toUpperCase();
+    const choices = variants.filter((variant) => hasRareAccents || COMMON_ACCENTED_LETTERS.includes(variant));
+    if (choices.length === 0 || !drawBoolean(0.33)) return letter;
+    return letter === base ? drawItem(choices) : drawItem(choices).toUpperCase();
   });
 }
 
 export function drawLatinText(): string {
   const faker = drawFaker(LATIN_LOCALES);
+  if (drawBoolean(0.04)) return drawChoice(`${PHONE_LABELS};E;W;A;e;w`) + drawChoice(';;.;:');
   if (drawBoolean(0.33)) {
     return drawContactText(faker) + (drawBoolean(0.15) ? drawChoice(SEPARATORS) + drawContactText(faker) : '');
   }
   const phrase = drawPhrase(faker) + (drawBoolean(0.4) ? drawChoice(SEPARATORS) + drawPhrase(faker) : '');
-  const text = drawBoolean(0.22) ? addAccents(phrase) : phrase;
+  const text = drawBoolean(0.28) ? addAccents(phrase) : phrase;
   return drawBoolean(0.22) ? text.toLocaleUpperCase(drawBoolean(0.03) ? 'tr' : 'en') : text;
 }
 

@@ -108,6 +108,7 @@ export function renderLine(line: LineSpecification): InkMask | undefined {
     [7, () => drawNumber(-0.02, 0.03)],
     [2, () => drawNumber(0.03, 0.2)],
     [text.length < 24 ? 1 : 0.1, () => drawNumber(0.2, 0.45)],
+    [/^[ぁ-ん ]{2,9}$/.test(text) ? 6 : 0.001, () => drawNumber(0.8, 2.6)],
     [isCjk && text.length < 8 ? 3 : 0.01, () => drawNumber(0.3, 1.1)],
   ]);
   const font = `${size}px ${fontName}`;

@@ -97,7 +97,7 @@ def decode_lines(head: SequenceHead, lines: list[dict]):
             yield line, reading
 
 
-def train_head(head: SequenceHead, training_lines: list[dict], validation_lines: list[dict], epoch_count: int) -> None:
+def train_head(head: SequenceHead, shard_directory: Path, epoch_count: int) -> None:
     is_hidden_matrix = {
         parameter: parameter.dim() == 2 and name.startswith(("projection", "convolution", "recurrence"))
         for name, parameter in head.named_parameters()
@@ -108,6 +108,8 @@ def train_head(head: SequenceHead, training_lines: list[dict], validation_lines:
     ]
     for epoch in range(epoch_count):
         head.train()
+        # Shards that were generated during the previous epoch join the training set.
+        training_lines, validation_lines = shards.read_lines(shard_directory, "shard")
         batches = shards.create_batches(training_lines, FRAMES_PER_BATCH)
         for batch_index, batch in enumerate(batches):
             progress = (epoch + batch_index / len(batches)) / epoch_count
@@ -132,10 +134,10 @@ def run_training() -> None:
     torch.manual_seed(0)
     torch.set_flush_denormal(True)
 
-    training_lines, validation_lines = shards.read_lines(arguments.shard_directory, "shard")
+    training_lines, _ = shards.read_lines(arguments.shard_directory, "shard")
     sample_features = torch.cat([shards.stack_features([line]) for line in training_lines[:500]])
     head = SequenceHead(shards.read_classes(arguments.shard_directory)["alphabet"], sample_features[:, 0])
-    train_head(head, training_lines, validation_lines, arguments.epoch_count)
+    train_head(head, arguments.shard_directory, arguments.epoch_count)
     torch.save(head.state_dict(), arguments.shard_directory / "sequence-head.pt")
     torch.onnx.export(
         head,

@@ -1,14 +1,28 @@
-import { readFile } from 'node:fs/promises';
+import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { join, parse } from 'node:path';
 import { program } from 'commander';
+import { renderReviewCrops } from './pipeline/crops/renderReviewCrops';
 import { digitizeCard } from './pipeline/digitizeCard';
 import { getFieldValues } from './pipeline/getFieldValues';
 import { normalizePhoto } from './pipeline/image/normalizePhoto';
 import { createOcrEngine } from './pipeline/ocr/createOcrEngine';
-import type { OcrEngine } from './pipeline/types';
+import type { DigitizedCard, OcrEngine } from './pipeline/types';
 
-async function digitizeFile(engine: OcrEngine, file: string): Promise<object> {
+interface Options {
+  cropDirectory?: string;
+}
+
+async function writeCrops(card: DigitizedCard, file: string, cropDirectory: string): Promise<void> {
+  await mkdir(cropDirectory, { recursive: true });
+  for (const { fileName, png } of await renderReviewCrops(card)) {
+    await writeFile(join(cropDirectory, `${parse(file).name}-${fileName}`), png);
+  }
+}
+
+async function digitizeFile(engine: OcrEngine, file: string, { cropDirectory }: Options): Promise<object> {
   try {
     const card = await digitizeCard(engine, { front: await normalizePhoto(await readFile(file)) });
+    if (cropDirectory) await writeCrops(card, file, cropDirectory);
     return { fields: getFieldValues(card), reviewFields: card.reviewFields, corners: card.sides[0]?.corners };
   } catch (error) {
     process.exitCode = 1;
@@ -16,11 +30,11 @@ async function digitizeFile(engine: OcrEngine, file: string): Promise<object> {
   }
 }
 
-async function digitizeFiles(files: string[]): Promise<void> {
+async function digitizeFiles(files: string[], options: Options): Promise<void> {
   const engine = await createOcrEngine();
   for (const file of files) {
     const startTime = performance.now();
-    const result = await digitizeFile(engine, file);
+    const result = await digitizeFile(engine, file, options);
     console.log(JSON.stringify({ file, ...result, durationMs: Math.round(performance.now() - startTime) }));
   }
   await engine.close();
@@ -30,5 +44,6 @@ await program
   .name('digitize')
   .description('Reads photos of business cards and prints one JSON line for each. Exits with 1 if any file failed.')
   .argument('<image...>', 'JPEG, PNG, WebP or HEIC files')
+  .option('--crop-directory <directory>', 'also write the crops that operators would get')
   .action(digitizeFiles)
   .parseAsync();

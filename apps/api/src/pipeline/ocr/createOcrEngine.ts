@@ -1,8 +1,9 @@
 import { rotateImage } from '../image/raster';
 import { traceStage } from '../traceStage';
 import type { OcrEngine, OcrPage, RasterImage } from '../types';
+import { addAnnotations } from './addAnnotations';
 import { fitRegionToInk } from './detection/fitRegionToInk';
-import { mergeRegions } from './detection/mergeRegions';
+import { mergeRegions, removeCoveredRegions } from './detection/mergeRegions';
 import { loadTextDetector } from './detection/textDetector';
 import { getRegionQuad, type TextRegion } from './detection/textRegion';
 import { findRotation, selectVotingRegions } from './findRotation';
@@ -14,7 +15,7 @@ import { resolveLines } from './recognition/resolveLines';
 
 const LOCATION_PIXEL_COUNT = 120_000;
 const DETECTION_PIXEL_COUNT = 380_000;
-const FIRST_FRAMING: Framing = { inkHeight: 30, stretch: 1, endMargin: 0.25 };
+const FIRST_FRAMING: Framing = { inkHeight: 30, stretch: 1, endMargin: 0.3 };
 const SECOND_FRAMING: Framing = { inkHeight: 34, stretch: 1.1, endMargin: 0.4 };
 /** A line whose best reading is less probable than this is read again. */
 const SECOND_PASS_THRESHOLD = 0.7;
@@ -34,9 +35,8 @@ export async function createOcrEngine(): Promise<OcrEngine> {
   const hanClassifier = await loadHanClassifier(backbone.dictionary);
 
   async function detectPage(image: RasterImage): Promise<Page> {
-    const regions = mergeRegions(await detector.detectRegions(image, DETECTION_PIXEL_COUNT))
-      .map((region) => fitRegionToInk(image, region))
-      .sort((first, second) => first.center[1] - second.center[1]);
+    const detected = mergeRegions(await detector.detectRegions(image, DETECTION_PIXEL_COUNT));
+    const regions = removeCoveredRegions(detected.map((region) => fitRegionToInk(image, region)));
     return { image, regions, firstPasses: new Map() };
   }
 
@@ -59,9 +59,10 @@ export async function createOcrEngine(): Promise<OcrEngine> {
       page.firstPasses.set(region, await runFirstPass(image, region));
     const rotation = findRotation(page.firstPasses);
     if (rotation !== 0) page = await traceStage('detect', async () => detectPage(await rotateImage(image, rotation)));
-    const lines: DecodedLine[] = [];
-    for (const region of page.regions) lines.push(await recognizeLine(page, region));
-    return { rotation, lines: resolveLines(lines) };
+    const detectedLines: DecodedLine[] = [];
+    for (const region of page.regions) detectedLines.push(await recognizeLine(page, region));
+    const lines = await addAnnotations(page.image, detectedLines, (region) => recognizeLine(page, region));
+    return { rotation, lines: resolveLines(lines).sort((first, second) => first.box.top - second.box.top) };
   }
 
   return {

@@ -1,5 +1,6 @@
 import { warpQuad } from '../../image/raster';
 import type { RasterImage } from '../../types';
+import { findInkRuns, type InkRun } from './findInkRuns';
 import { getRegionQuad, resizeRegion, type TextRegion } from './textRegion';
 
 const ROW_COUNT = 48;
@@ -7,6 +8,9 @@ const MAX_COLUMN_COUNT = 400;
 /** The thickness that is examined, relative to the detector's estimate. */
 const SEARCH_THICKNESS = 1.8;
 const MIN_INK_LEVEL = 0.09;
+/** How far an end may move, and the widest gap that it may cross, in units of the line's thickness. */
+const END_REACH = 1.5;
+const MAX_END_GAP = 0.25;
 
 /** Returns, for each row, the mean step between neighbouring pixels. Weak steps, which are noise, count less. */
 function measureRowActivity({ data, width, height }: RasterImage): number[] {
@@ -33,8 +37,7 @@ function countInkRows(levels: number[]): number {
   return valleyIndex;
 }
 
-/** Moves the long sides of `region` onto the extent of its ink. The detector's own estimate is often a third off. */
-export function fitRegionToInk(image: RasterImage, region: TextRegion): TextRegion {
+function fitThickness(image: RasterImage, region: TextRegion): TextRegion {
   const thickness = SEARCH_THICKNESS * region.thickness;
   const width = Math.min(MAX_COLUMN_COUNT, Math.ceil((ROW_COUNT * region.length) / thickness));
   const activities = measureRowActivity(
@@ -47,4 +50,29 @@ export function fitRegionToInk(image: RasterImage, region: TextRegion): TextRegi
   const below = countInkRows(levels.slice(ROW_COUNT / 2));
   const rowHeight = thickness / ROW_COUNT;
   return resizeRegion(region, [-region.length / 2, -above * rowHeight, region.length / 2, below * rowHeight]);
+}
+
+/** Follows `runs`, which are in ascending order, outwards from the region's end for as long as they are close. */
+function findEnd(runs: InkRun[], { length, thickness }: TextRegion): number {
+  const lastIndex = runs.findLastIndex(({ start }) => start < length / 2);
+  let end = runs[lastIndex]?.end ?? length / 2;
+  for (const run of runs.slice(lastIndex + 1)) if (run.start - end < MAX_END_GAP * thickness) end = run.end;
+  // Faint print can hide the last marks, so the region never shrinks by much.
+  return Math.max(end, length / 2 - Math.min(0.2 * thickness, length / 4));
+}
+
+/**
+ * Moves the sides of `region` onto the extent of its ink. The detector's thickness is often a third off, and it
+ * misses thin marks at the ends, such as `+` and `ー`.
+ */
+export function fitRegionToInk(image: RasterImage, detectedRegion: TextRegion): TextRegion {
+  const region = fitThickness(image, detectedRegion);
+  const runs = findInkRuns(image, region, END_REACH * region.thickness);
+  const mirroredRuns = runs.map(({ start, end }) => ({ start: -end, end: -start })).reverse();
+  return resizeRegion(region, [
+    -findEnd(mirroredRuns, region),
+    -region.thickness / 2,
+    findEnd(runs, region),
+    region.thickness / 2,
+  ]);
 }

@@ -1,4 +1,4 @@
-import { computeBounds } from '../../image/geometry';
+import { computeBounds, containsPoint } from '../../image/geometry';
 import { convertToLocalPoint, getRegionQuad, isColumn, resizeRegion, type TextRegion } from './textRegion';
 
 /** Gaps are in units of the line's thickness. The pieces of a letter-spaced name may be much further apart. */
@@ -60,4 +60,14 @@ function mergeInDirection(regions: TextRegion[], asColumn: boolean): TextRegion[
 export function mergeRegions(regions: TextRegion[]): TextRegion[] {
   const hasColumns = regions.some((region) => isColumn(region) && region.length > 3 * region.thickness);
   return mergeInDirection(hasColumns ? mergeInDirection(regions, true) : regions, false);
+}
+
+/** Drops each region that a longer line of similar thickness covers, so that no text is read twice. */
+export function removeCoveredRegions(regions: TextRegion[]): TextRegion[] {
+  const isCovered = (region: TextRegion, other: TextRegion): boolean =>
+    other.length > region.length &&
+    other.thickness < 2 * region.thickness &&
+    (isColumn(other) === isColumn(region) || isSingleCharacter(region) || region.length < 1.5 * other.thickness) &&
+    containsPoint(getRegionQuad(other), region.center);
+  return regions.filter((region) => !regions.some((other) => isCovered(region, other)));
 }
