@@ -1,7 +1,7 @@
 import type { Quad, RasterImage } from '../../types';
-import { computeArea, computeCenter, computeSkew, containsPoint, expandQuad } from '../geometry';
-import { warpQuad } from '../raster';
+import { computeArea, computeCenter, computeSkew, containsPoint, createRectangle, expandQuad } from '../geometry';
 import { isBoxOnScan } from './chooseOutline';
+import { countPrintPixels } from './countPrintPixels';
 import { isCardShaped, type OutlineCandidate } from './findOutlineCandidates';
 
 const MIN_QUALITY = 0.55;
@@ -10,24 +10,10 @@ const MIN_AREA_FRACTION = 0.015;
 /** Cards are all about one size. Perspective accounts for most of this ratio to the median card's area. */
 const MAX_AREA_RATIO = 1.7;
 const MAX_CANDIDATE_COUNT = 120;
-const PRINT_SAMPLE_LENGTH = 96;
-const MIN_PRINT_CONTRAST = 12;
-const MIN_PRINT_FRACTION = 0.008;
-/** A design with more card-shaped, equal boxes than this is less likely than a scan of several cards. */
+/** The least share of a card's pixels that is print. A gap between cards, a tile or a blank panel has less. */
+const MIN_PRINT_FRACTION = 0.003;
+/** A design with more card-shaped, equal boxes than this is less likely than several cards on a printed sheet. */
 const MAX_BOX_COUNT = 4;
-
-/** Tells whether `quad` holds fine detail. A gap between cards, a tile or a blank panel does not. */
-function hasPrint(photo: RasterImage, quad: Quad): boolean {
-  const size = { width: PRINT_SAMPLE_LENGTH, height: PRINT_SAMPLE_LENGTH };
-  const { data } = warpQuad(photo, expandQuad(quad, -0.06), size);
-  const rowLength = 3 * size.width;
-  let detailCount = 0;
-  for (let offset = rowLength; offset < data.length - rowLength; offset++) {
-    const curvature = 2 * data[offset]! - data[offset - rowLength]! - data[offset + rowLength]!;
-    if (Math.abs(curvature) > MIN_PRINT_CONTRAST) detailCount++;
-  }
-  return detailCount > MIN_PRINT_FRACTION * data.length;
-}
 
 function isOverlapping(first: Quad, second: Quad): boolean {
   const reachesInto = (quad: Quad, other: Quad): boolean =>
@@ -54,6 +40,12 @@ function isBoxOnCard(box: Quad, card: Quad): boolean {
   return isParallel && box.every((corner) => containsPoint(expandQuad(card, -0.015), corner));
 }
 
+/** Print around `boxes` shows that they are part of the design of one card, which is `surface`. */
+function hasPrintAround(photo: RasterImage, surface: Quad, boxes: Quad[]): boolean {
+  const insideCount = boxes.reduce((sum, box) => sum + countPrintPixels(photo, box), 0);
+  return countPrintPixels(photo, surface, boxes) > 0.05 * insideCount;
+}
+
 /** Chooses the set of equal-sized, separate cards that best explains the edges of `photo`. */
 export function chooseSeparateCards(allCandidates: OutlineCandidate[], photo: RasterImage): Quad[] {
   const candidates = allCandidates
@@ -63,7 +55,7 @@ export function chooseSeparateCards(allCandidates: OutlineCandidate[], photo: Ra
     )
     .filter(({ quad }) => computeArea(quad) >= MIN_AREA_FRACTION * photo.width * photo.height)
     .slice(0, MAX_CANDIDATE_COUNT)
-    .filter(({ quad }) => hasPrint(photo, quad))
+    .filter(({ quad }) => countPrintPixels(photo, quad) > MIN_PRINT_FRACTION * computeArea(quad))
     .sort((first, second) => rateCard(second) - rateCard(first));
   const rateLayout = (layout: OutlineCandidate[]): number => layout.reduce((sum, card) => sum + rateCard(card), 0);
   const cards = candidates
@@ -72,7 +64,8 @@ export function chooseSeparateCards(allCandidates: OutlineCandidate[], photo: Ra
     .map(({ quad }) => quad);
 
   if (cards.length > MAX_BOX_COUNT) return cards;
-  if (cards.every((card) => isBoxOnScan(card, photo))) return [];
-  const enclosingCard = candidates.find(({ quad }) => cards.every((card) => isBoxOnCard(card, quad)));
-  return enclosingCard ? [enclosingCard.quad] : cards;
+  const enclosingCard = candidates.find(({ quad }) => cards.every((card) => isBoxOnCard(card, quad)))?.quad;
+  if (enclosingCard && hasPrintAround(photo, enclosingCard, cards)) return [enclosingCard];
+  const frame = createRectangle(0, 0, photo.width, photo.height);
+  return cards.every((card) => isBoxOnScan(card, photo)) && hasPrintAround(photo, frame, cards) ? [] : cards;
 }
