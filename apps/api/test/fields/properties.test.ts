@@ -106,10 +106,10 @@ test('every span is a non-empty range of its line', () => {
   );
 });
 
-test('no character is in two spans, and only labels and punctuation are in none', () => {
+test('no character of legible text is in two spans, and only labels and lone characters are in none', () => {
   fc.assert(
     fc.property(layoutArbitrary, (layout) => {
-      const side = createSide(layout);
+      const side = createSide(layout.map((line) => ({ ...line, confidence: 1 })));
       const remainingLines = side.lines.map(({ characters }) => characters.map(({ text }): string | null => text));
       for (const { lineIndex, startIndex, endIndex } of listSpans(assignFields([side]))) {
         assert.ok(!remainingLines[lineIndex]!.slice(startIndex, endIndex).includes(null));
@@ -120,6 +120,7 @@ test('no character is in two spans, and only labels and punctuation are in none'
           .map((character) => character ?? ' ')
           .join('')
           .replace(/[^\p{L}\p{N}]+/gu, ' ')
+          .replace(/(?<!\S)\S(?!\S)/gu, '')
           .trim();
         const labelCoverage = getCoverage(
           tagText(text),

@@ -2,12 +2,12 @@ import { FIELD_KEYS, PRIMARY_FIELD_KEYS, type FieldKey } from '@deckle/shared';
 import type { FieldAssignment, RecognizedField, RecognizedSide } from '../types';
 import { estimateConfidence, REVIEW_THRESHOLD } from './confidence/estimateConfidence';
 import { compareValues } from './crossChecks';
-import type { FieldDrafts, SideDraft } from './drafts';
+import type { FieldDraft, FieldDrafts, SideDraft } from './drafts';
 import { draftSide } from './draftSide';
 import { readQrFields } from './qrFields';
 import { hasCjk } from './text/scripts';
-import { getSpans, subtractSegments, type Segment } from './text/segments';
-import { listUnassignedText } from './unassignedText';
+import { getSpans, type Segment } from './text/segments';
+import { listLeftovers, listUnassignedText } from './unassignedText';
 
 type Fields = FieldAssignment['fields'];
 
@@ -26,12 +26,12 @@ function addReadingFromTranslation(drafts: FieldDrafts, { fullName }: Fields): F
 function fillFields(fields: Fields, { side }: RecognizedSide, sideDraft: SideDraft): Segment[] {
   const drafts = addReadingFromTranslation(sideDraft.drafts, fields);
   const earlierValues = Object.values(fields).map(({ value }) => value);
-  const usedSegments: Segment[] = [];
+  const usedDrafts: FieldDraft[] = [];
   for (const fieldKey of FIELD_KEYS) {
     const draft = drafts[fieldKey];
     if (!draft) continue;
     const isRepeated = earlierValues.some((value) => compareValues(fieldKey, value, draft.value) === 1);
-    if (isRepeated || !fields[fieldKey]) usedSegments.push(draft.labeledSegment ?? draft.segment);
+    if (isRepeated || !fields[fieldKey]) usedDrafts.push(draft);
     if (isRepeated) continue;
     fields[fieldKey] ??= {
       value: draft.value,
@@ -39,7 +39,7 @@ function fillFields(fields: Fields, { side }: RecognizedSide, sideDraft: SideDra
       spans: getSpans(draft.segment, side),
     };
   }
-  return sideDraft.rows.flatMap((row) => subtractSegments(row, usedSegments));
+  return listLeftovers(sideDraft.rows, usedDrafts);
 }
 
 /** A QR code fills a gap, confirms a value or corrects a doubtful reading. Clear print that differs goes to review. */

@@ -72,6 +72,8 @@ export function compareValues(fieldKey: FieldKey, first: string, second: string)
 export type Agreement = 'same' | 'similar' | 'unrelated';
 
 interface CrossCheck {
+  /** What both fields spell. */
+  subject: 'person' | 'domain';
   fieldKey: FieldKey;
   otherFieldKey: FieldKey;
   compare: (value: string, otherValue: string) => Agreement;
@@ -96,11 +98,12 @@ function compareNameWithEmail(name: string, email: string): Agreement {
   return compareSpellings([words.join(''), ...spellings], getSimplifiedWords(email.replace(/@.*/, '')).join(''));
 }
 
+/** A domain may abbreviate any word of the company but the first. */
 function compareCompanyWithDomain(company: string, address: string): Agreement {
-  return compareSpellings(
-    listPrefixes(getSimplifiedWords(company)),
-    getSimplifiedWords(getDomainWithoutSuffix(address) ?? '').join(''),
-  );
+  const prefixes = listPrefixes(getSimplifiedWords(company));
+  const letters = getSimplifiedWords(getDomainWithoutSuffix(address) ?? '').join('');
+  const abbreviation = prefixes.at(-1)?.slice(0, Math.max(letters.length, prefixes[0]?.length ?? 0)) ?? '';
+  return compareSpellings([...prefixes, abbreviation], letters);
 }
 
 function compareDomains(email: string, website: string): Agreement {
@@ -108,17 +111,18 @@ function compareDomains(email: string, website: string): Agreement {
 }
 
 const FIELD_PAIRS: CrossCheck[] = [
-  { fieldKey: 'fullName', otherFieldKey: 'email', compare: compareNameWithEmail },
-  { fieldKey: 'nameReading', otherFieldKey: 'email', compare: compareNameWithEmail },
-  { fieldKey: 'company', otherFieldKey: 'email', compare: compareCompanyWithDomain },
-  { fieldKey: 'company', otherFieldKey: 'website', compare: compareCompanyWithDomain },
-  { fieldKey: 'email', otherFieldKey: 'website', compare: compareDomains },
+  { subject: 'person', fieldKey: 'fullName', otherFieldKey: 'email', compare: compareNameWithEmail },
+  { subject: 'person', fieldKey: 'nameReading', otherFieldKey: 'email', compare: compareNameWithEmail },
+  { subject: 'domain', fieldKey: 'company', otherFieldKey: 'email', compare: compareCompanyWithDomain },
+  { subject: 'domain', fieldKey: 'company', otherFieldKey: 'website', compare: compareCompanyWithDomain },
+  { subject: 'domain', fieldKey: 'email', otherFieldKey: 'website', compare: compareDomains },
 ];
 
 /** The pairs of fields that often spell the same thing, each in both directions. */
 export const CROSS_CHECKS = FIELD_PAIRS.flatMap((check): CrossCheck[] => [
   check,
   {
+    subject: check.subject,
     fieldKey: check.otherFieldKey,
     otherFieldKey: check.fieldKey,
     compare: (value, otherValue) => check.compare(otherValue, value),

@@ -8,7 +8,7 @@ import { findMissedFields } from './missedFields';
 import { repairDrafts } from './repair/repairDrafts';
 import { assignTextFields, createSideContext } from './scoring/assignTextFields';
 import { buildRows } from './text/rows';
-import { splitSegment, subtractSegments } from './text/segments';
+import { listLeftovers } from './unassignedText';
 
 /** Turns each invalid or unreadable value into a suspect, so that a person reads it. */
 function validateDrafts(candidateDrafts: FieldDrafts): { drafts: FieldDrafts; suspects: Suspect[] } {
@@ -34,10 +34,7 @@ export function draftSide({ lines }: RecognizedSide): SideDraft {
   const context = createSideContext(rows, contacts.texts, locale);
   const search = assignTextFields(contacts.remainingRows, context);
   const { drafts, suspects } = validateDrafts(repairDrafts({ ...contacts.texts, ...search.texts }, locale));
-  const usedSegments = Object.values(drafts).map(({ segment, labeledSegment }) => labeledSegment ?? segment);
-  const leftovers = rows
-    .flatMap((row) => subtractSegments(row, usedSegments))
-    .flatMap((piece) => splitSegment(piece, /\t/g));
+  const leftovers = listLeftovers(rows, Object.values(drafts));
   return {
     locale,
     rows,

@@ -2,11 +2,14 @@ import { isSupportedCountry, parsePhoneNumberFromString, type CountryCode } from
 import { UNREADABLE_CHARACTER } from '../ocr/recognition/alphabet';
 import type { FieldAssignment } from '../types';
 import { CJK_CLASS, countMatches } from './text/scripts';
+import countriesByAccents from './vocabulary/accents.json' with { type: 'json' };
 
 export interface CardLocale {
   language: FieldAssignment['language'];
   /** The country whose numbering plan applies to numbers without a country code. */
   country: CountryCode | undefined;
+  /** The accented letters of that country's languages, in lower case. */
+  accents: string;
 }
 
 const OTHER_SCRIPT_WORD = new RegExp(
@@ -50,5 +53,8 @@ function detectCountry(text: string, language: CardLocale['language']): CountryC
 
 export function detectLocale(text: string): CardLocale {
   const language = detectLanguage(text);
-  return { language, country: detectCountry(text, language) };
+  const country = detectCountry(text, language);
+  const [accents = ''] =
+    Object.entries(countriesByAccents).find(([, countries]) => countries.includes(country ?? '')) ?? [];
+  return { language, country, accents };
 }

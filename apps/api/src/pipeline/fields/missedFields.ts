@@ -16,7 +16,7 @@ interface Leftover extends TaggedText {
   isIllegible: boolean;
 }
 
-const MIN_ILLEGIBLE_SHARE = 0.3;
+const MIN_ILLEGIBLE_SHARE = 0.2;
 const MIN_TEXT_ASPECT_RATIO = 2.5;
 
 function describeLeftover(segment: Segment): Leftover {
@@ -73,7 +73,10 @@ export function findMissedFields(segments: Segment[], drafts: FieldDrafts, conte
       'title',
       ({ isIllegible, extent }) => isIllegible && nameExtent !== undefined && getDistance(extent, nameExtent) < 2,
     ],
-    ['address', (leftover) => leftover.isIllegible || (measureAddressEvidence(leftover) > 0.5 && !isNotice(leftover))],
+    [
+      'address',
+      (leftover) => leftover.isIllegible || measureAddressEvidence(leftover) > (leftover.tokens.length > 4 ? 0 : 0.5),
+    ],
   ];
   const leftovers = segments
 

@@ -1,8 +1,36 @@
 import type { FieldKey } from '@deckle/shared';
 import { UNREADABLE_CHARACTER } from '../ocr/recognition/alphabet';
 import type { CardSide, UnassignedText } from '../types';
-import type { Suspect } from './drafts';
-import { getPrintedCharacters, getSpans, splitByLine, type Segment } from './text/segments';
+import { FIELD_LABELS } from './contacts/labels';
+import type { AssignedText, Suspect } from './drafts';
+import { getExtent, isNextLine } from './text/geometry';
+import { countMatches } from './text/scripts';
+import {
+  getPrintedCharacters,
+  getSpans,
+  measureIllegibility,
+  splitByLine,
+  splitSegment,
+  subtractSegments,
+  type Segment,
+} from './text/segments';
+import { getCoverage, tagText } from './vocabulary/terms';
+
+function isLabelAbove(piece: Segment, texts: AssignedText[]): boolean {
+  return (
+    getCoverage(tagText(piece.text), ...FIELD_LABELS) === 1 &&
+    texts.some(({ segment }) => isNextLine(getExtent(piece), getExtent(segment)))
+  );
+}
+
+/** Returns the text of `rows` outside `texts` and their labels, one piece per column. */
+export function listLeftovers(rows: Segment[], texts: AssignedText[]): Segment[] {
+  const usedSegments = texts.map(({ segment, labeledSegment }) => labeledSegment ?? segment);
+  return rows
+    .flatMap((row) => subtractSegments(row, usedSegments))
+    .flatMap((piece) => splitSegment(piece, /\t/g))
+    .filter((piece) => !isLabelAbove(piece, texts));
+}
 
 /** Gives each field the pieces of its first suspect that is still unassigned, and each piece at most one field. */
 function matchSuspects(pieces: Segment[], suspects: Suspect[]): Map<Segment, FieldKey> {
@@ -18,14 +46,18 @@ function matchSuspects(pieces: Segment[], suspects: Suspect[]): Map<Segment, Fie
   return fieldKeys;
 }
 
-/** Returns one entry per OCR line of each leftover. Unreadable text is listed only as a suspect, with empty `text`. */
+/**
+ * Returns one entry per OCR line of each leftover. A lone character, which is a monogram or an ornament, and illegible
+ * text are listed only as suspects. The `text` of a line in an unreadable script is empty.
+ */
 export function listUnassignedText(leftovers: Segment[], suspects: Suspect[], side: CardSide): UnassignedText[] {
   const pieces = leftovers.flatMap(splitByLine);
   const suspectedFieldKeys = matchSuspects(pieces, suspects);
   return pieces.flatMap((piece) => {
     const text = piece.text.replaceAll(UNREADABLE_CHARACTER, '').replace(/\s+/g, ' ').trim();
     const suspectedFieldKey = suspectedFieldKeys.get(piece);
-    if (!suspectedFieldKey && !/[\p{L}\p{N}]/u.test(text)) return [];
+    const isNoise = countMatches(text, /[\p{L}\p{N}]/gu) < 2 || measureIllegibility(piece) > 0.5;
+    if (isNoise && !suspectedFieldKey) return [];
     return getSpans(piece, side).map((span) => ({ text, span, ...(suspectedFieldKey && { suspectedFieldKey }) }));
   });
 }

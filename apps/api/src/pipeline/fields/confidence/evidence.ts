@@ -1,11 +1,12 @@
 import { PHONE_FIELD_KEYS, type FieldKey } from '@deckle/shared';
-import { CROSS_CHECKS, type Agreement } from '../crossChecks';
+import { compareValues, CROSS_CHECKS, type Agreement } from '../crossChecks';
 import type { FieldDraft, SideDraft } from '../drafts';
-import { isWellFormed } from '../fieldValues';
-import { rateOddities } from '../repair/spelling';
+import { formatValue, isWellFormed } from '../fieldValues';
+import { hasOtherAccents, rateOddities } from '../repair/spelling';
 import { clampValue } from '../scoring/features';
 import { getDistance, getExtent, getSizeRatio } from '../text/geometry';
 import { hasCjk } from '../text/scripts';
+import type { Segment, SourceCharacter } from '../text/segments';
 import { getCoverage, tagText, type TermCategory } from '../vocabulary/terms';
 
 export interface FieldInContext {
@@ -59,6 +60,22 @@ function hasNeighboringLeftover({ draft, side }: FieldInContext): boolean {
     .some((other) => getDistance(extent, other) < 1 && getSizeRatio(extent, other) > 0.5);
 }
 
+/** Whether unassigned text continues the same OCR line, so that it may be a part of the value or an unknown label. */
+function hasTouchingLeftover({ draft, side }: FieldInContext): boolean {
+  const { characters } = draft.labeledSegment ?? draft.segment;
+  const isFollowedBy = (first?: SourceCharacter, second?: SourceCharacter): boolean =>
+    first !== undefined && first.line === second?.line && [1, 2].includes(second.characterIndex - first.characterIndex);
+  return side.leftovers.some(
+    (leftover) =>
+      isFollowedBy(leftover.characters.at(-1), characters[0]) ||
+      isFollowedBy(characters.at(-1), leftover.characters[0]),
+  );
+}
+
+function sumLengths(segments: Segment[]): number {
+  return segments.reduce((sum, { text }) => sum + text.length, 0);
+}
+
 const FIELD_MEASURES: Measures = {
   bias: () => 1,
   isName: isField('fullName', 'nameReading'),
@@ -75,7 +92,14 @@ const READING_MEASURES: Measures = {
   readingProbability: ({ draft }) => toScaledLogOdds(draft.readingProbability),
   confirmed: (field) => hasAgreement(field, 'same'),
   contradicted: (field) => hasAgreement(field, 'similar'),
-  oddSpelling: ({ draft }) => rateOddities(draft.value) < 0,
+  oddSpelling: ({ draft }) => rateOddities(draft.segment.text) < 0,
+  accentedLanguage: ({ draft, side }) => side.locale.accents !== '' && /\p{L} |^\p{L}+$/u.test(draft.value),
+  missingAccent: ({ draft: { value } }) =>
+    tagText(value).terms.some(
+      (term) => !/[@/]/.test(value) && hasOtherAccents(value.slice(term.start, term.end), term),
+    ),
+  repaired: ({ fieldKey, draft }) =>
+    compareValues(fieldKey, draft.value, formatValue(fieldKey, draft.segment.text)) < 1,
   allCharacters: ({ draft }) =>
     toScaledLogOdds(
       [...new Set(draft.segment.characters)].reduce((product, { confidence }) => product * confidence, 1),
@@ -95,6 +119,8 @@ const ASSIGNMENT_MEASURES: Measures = {
   ...FIELD_MEASURES,
   searchProbability: ({ draft }) => toScaledLogOdds(draft.assignmentProbability),
   neighboringLeftover: hasNeighboringLeftover,
+  touchingLeftover: hasTouchingLeftover,
+  leftoverShare: ({ side }) => sumLengths(side.leftovers) / sumLengths(side.rows),
 };
 
 export function measureEvidence(field: FieldInContext): Evidence {

@@ -1,6 +1,7 @@
 import { isValidFieldValue } from '@deckle/shared';
 import type { AssignedTexts } from '../drafts';
 import type { CardLocale } from '../locale';
+import { hasIcon } from '../text/scripts';
 import { subtractSegments, type Segment } from '../text/segments';
 import type { Contact } from './contact';
 import { findEmailAddresses, findUrls, isHostedPage } from './internetAddresses';
@@ -35,7 +36,11 @@ export function assignContacts(rows: Segment[], locale: CardLocale): ContactAssi
       : { ...number, labelTerms: findLabelAbove(number.segment, remainingRows, PHONE_LABELS) },
   );
 
-  const texts = assignPhoneNumbers(labeledNumbers, locale.country);
+  const texts = assignPhoneNumbers(
+    labeledNumbers,
+    locale.country,
+    rows.some(({ text }) => hasIcon(text)),
+  );
   const websites = urls.filter(({ value }) => !isHostedPage(value));
   for (const [fieldKey, contacts] of [
     ['email', emails],

@@ -8,8 +8,10 @@ const HOST_LABEL = '[\\p{Script=Latin}\\d][\\p{Script=Latin}\\d-]*';
 const COMMON_SUFFIX = '(?:com?|net|org|edu|gov|jp|uk|br|cn|au|de|fr)(?![\\p{L}\\d])';
 /** A dot, or what OCR makes of one before a common suffix: a comma, or a dot with a space beside it. */
 const DOT = `(?:\\.|(?: ?[.,] ?)(?=${COMMON_SUFFIX}))`;
+/** The "s. " of "s. ito@example. jp", as monospaced type is read. "e. " and "m. " are labels unless other dots match. */
+const SPACED_INITIAL = '(?:(?<![\\p{L}.])(?:[^\\P{Script=Latin}em]\\. |[em]\\. (?=\\S+\\. [a-z])))';
 const EMAIL_ADDRESS = new RegExp(
-  `(?<label>e-?mail(?=[a-z\\d]{2}))?(?<value>[\\p{Script=Latin}\\d][\\p{Script=Latin}\\d._%+'-]* ?@ ?${HOST_LABEL}(?:${DOT}${HOST_LABEL})*)`,
+  `(?<label>e-?mail(?=[a-z\\d]{2}))?(?<value>${SPACED_INITIAL}?[\\p{Script=Latin}\\d][\\p{Script=Latin}\\d._%+'-]* ?@ ?${HOST_LABEL}(?:${DOT}${HOST_LABEL})*)`,
   'dgiu',
 );
 const SCHEME = 'https?(?: ?[:;.] ?[/l|]{2}|:? ?/{1,2}|:) ?';
@@ -44,12 +46,15 @@ export function formatUrl(text: string): string {
   return `${scheme}://${repairPunctuation(text.replace(new RegExp(`^${SCHEME}`, 'i'), ''))}`;
 }
 
-/** Tells a domain from abbreviations such as "Co.Ltd" and "St.James". */
+/** Tells a domain from abbreviations such as "Co.Ltd" and "Avda.de". */
 function isBareDomain(text: string): boolean {
   const { isIcann, publicSuffix, domainWithoutSuffix } = parseHostname(text);
   const hasKnownSuffix = isIcann === true || publicSuffix === 'example';
   const hasDomainCase = /\.[a-z]+(?:\/|$)|\.(?:COM|NET|ORG|CO\.)/.test(text);
-  return hasKnownSuffix && hasDomainCase && /\p{L}/u.test(domainWithoutSuffix ?? '') && text.indexOf('.') > 2;
+  const isAbbreviation =
+    !/\.(?:com|net|org)\b/i.test(text) &&
+    getCoverage(tagText(domainWithoutSuffix ?? ''), 'streetWords', 'departmentUnits', 'honorifics', 'legalForms') === 1;
+  return hasKnownSuffix && hasDomainCase && !isAbbreviation && /\p{L}[\p{L}\d-]/u.test(domainWithoutSuffix ?? '');
 }
 
 /** Returns whether `url` is a page on a social network or link service, and so not the card's website. */

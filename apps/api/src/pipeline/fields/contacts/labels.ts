@@ -11,6 +11,8 @@ export interface Label {
   end: number;
 }
 
+export const FIELD_LABELS: TermCategory[] = ['phone', 'mobile', 'fax', 'email', 'website', 'address'];
+
 const COMMON_LABELS = findTerms(
   tagText('fax telefax 传真 tel phone telephone 電話 mobile 携帯 手机'),
   'fax',

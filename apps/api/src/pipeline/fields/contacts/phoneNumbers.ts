@@ -16,7 +16,7 @@ interface Range {
 export const PHONE_LABELS: TermCategory[] = ['phone', 'mobile', 'fax', 'lineQualifiers'];
 
 const KANJI_DIGITS = '〇一二三四五六七八九';
-const DIGIT_LOOKALIKES: Record<string, string> = { O: '0', o: '0', '○': '0', l: '1', I: '1', S: '5', B: '8' };
+const DIGIT_LOOKALIKES: Record<string, string> = { O: '0', o: '0', '○': '0', l: '1', I: '1', S: '5', s: '5', B: '8' };
 const DIGIT_RUN = /(?:\(? ?\+ ?|\()?\d(?:(?: ?[-.()] ?| |\) ?[-.(] ?|[-.]\()?\d|(?<=(?<![\d-] ?)0\d{1,4}) ?\/ ?\d)+/g;
 /** Separates numbers that share one label. */
 const LIST_SEPARATOR = /^ ?(?:[/,、]|e|ou|or) ?$/;
@@ -38,8 +38,9 @@ function normalizeDigits(text: string): string {
     .replace(/[〇○一二三四五六七八九][〇○O0一二三四五六七八九\p{Pd}ー−|丨()・ ]{7,}/gu, (run) =>
       run.replace(/[〇一二三四五六七八九]/g, (digit) => String(KANJI_DIGITS.indexOf(digit))).replace(/[|丨]/g, '-'),
     )
+    .replace(/(?<=\+)[lI](?=[ (.-]*\d)/g, '1')
     .replace(/[\p{Pd}−]|(?<=\d)[ー一・·•](?=\d)/gu, '-')
-    .replace(/(?<!\p{Script=Latin})[\dOo○lISB][\dOo○lISB().-]{5,}(?!\p{Script=Latin})/gu, (run) =>
+    .replace(/(?<!\p{Script=Latin})(?:\d|[Oo○lISB](?=\d))[\dOo○lISsB().-]{5,}(?!\p{Script=Latin})/gu, (run) =>
       countDigits(run) < 4 ? run : run.replace(/\D/g, (letter) => DIGIT_LOOKALIKES[letter] ?? letter),
     );
 }
@@ -97,7 +98,10 @@ export function findPhoneNumbers(row: Segment, isJapanese: boolean): PhoneNumber
     const nextLabel = findLabelAfter(textAfter, PHONE_LABELS);
     const isOwnLabel = (hasLabelsAfter && ranges.length > 1) || COLUMN_END.test(textAfter.slice(nextLabel?.end));
     const labelAfter = isOwnLabel ? nextLabel : undefined;
-    if (!LIST_SEPARATOR.test(textBefore)) sharedTerms = labelBefore?.terms ?? findMisspelledLabel(textBefore);
+    // A list under "Phones" often holds a mobile number, so only the other labels carry over.
+    sharedTerms = LIST_SEPARATOR.test(textBefore)
+      ? sharedTerms.filter(({ category }) => category !== 'phone')
+      : (labelBefore?.terms ?? findMisspelledLabel(textBefore));
     const labelTerms = [...sharedTerms, ...(labelAfter?.terms ?? [])];
     const hasWordLabel = labelTerms.some((term) => term.text.length > 1) && !(isJapanese && countDigits(value) === 7);
     if (!hasWordLabel && !isPlausibleWithoutLabel(value, textBefore, textAfter, isJapanese)) return [];

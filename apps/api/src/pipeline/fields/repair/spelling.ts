@@ -1,6 +1,6 @@
-import { countMatches, hasCjk } from '../text/scripts';
+import { countMatches, foldText, hasCjk } from '../text/scripts';
 import type { SourceCharacter } from '../text/segments';
-import { tagText } from '../vocabulary/terms';
+import { tagText, type Term } from '../vocabulary/terms';
 import { listReadings, rankReadings } from './readings';
 
 /** Character sequences that are rare in print and common as misreadings, each with its log prior. */
@@ -8,7 +8,13 @@ const ODDITIES: Record<string, [weight: number, pattern: RegExp]> = {
   capitalInsideWord: [-2, /(?<!Ma?)\p{Ll}\p{Lu}/gu],
   smallLetterAmongCapitals: [-2.5, /\p{Lu}{2}\p{Ll}|(?<!\p{L})l\p{Lu}/gu],
   digitAmongLetters: [-2.5, /[A-Za-z][015][A-Za-z]|\b[01][a-z]{3}/g],
-  letterAmongDigits: [-3, /\d[-.]?[OoIl](?![A-Za-z])|(?<![A-Za-z])[OoIl][-.]?\d/g],
+  letterAmongDigits: [-3, /(?<=[\d+][-.]?)[OoIlsÀ-ɏ]+(?!\p{L})|(?<!\p{L})[OoIlsÀ-ɏ]+(?=[-.]?\d)/gu],
+  misplacedSmallKana: [
+    -3,
+    /(?<![きぎしじちにひびぴみり])[ゃゅょ]|(?<![キギシジチニヒビピミリテデフヴ])[ャュョ]|(?<![ウクシジチツテデトドフヴ])[ァィゥェォ]/g,
+  ],
+  spaceInEmailAddress: [-2, /[._]\w* (?=[\w.]*@)|@[\w.-]* [a-z]/g],
+  rareAccent: [-1, /[āăēėīïľōūőűďť]/gi],
   loneKatakana: [-3, /(?<![ァ-ー])[エカタトニハロ](?![ァ-ー])|(?<![ぁ-ヶ])ー/g],
   kanjiAmongKatakana: [
     -3,
@@ -24,6 +30,11 @@ const CJK_CHARACTER_WEIGHT = 1.3;
 /** Share of the weight that a known word keeps when its accents differ from the vocabulary's. */
 const ACCENT_MISMATCH_SHARE = 0.4;
 
+/** Whether the vocabulary spells `word` with accents that it lacks. Unaccented terms have many accented forms. */
+export function hasOtherAccents(word: string, term: Term): boolean {
+  return foldText(term.text) !== term.text && !word.toLowerCase().endsWith(term.text);
+}
+
 function rateKnownWords(text: string): number {
   const weightsByStart = new Map<number, number>();
   for (const term of tagText(text).terms) {
@@ -31,7 +42,7 @@ function rateKnownWords(text: string): number {
     const weight = hasCjk(word)
       ? CJK_CHARACTER_WEIGHT * (word.length - 0.5)
       : Math.min(MAX_LATIN_WORD_WEIGHT, LATIN_LETTER_WEIGHT * (term.text.length - 1)) *
-        (word.endsWith(term.text) ? 1 : ACCENT_MISMATCH_SHARE);
+        (hasOtherAccents(word, term) ? ACCENT_MISMATCH_SHARE : 1);
     weightsByStart.set(term.start, Math.max(weight, weightsByStart.get(term.start) ?? 0));
   }
   return [...weightsByStart.values()].reduce((sum, weight) => sum + weight, 0);
@@ -44,6 +55,16 @@ export function rateOddities(text: string): number {
 /** Returns the log prior of `text` as text on a card, up to a constant. */
 export function rateSpelling(text: string): number {
   return rateKnownWords(text) + rateOddities(text);
+}
+
+/** Returns the log prior of the accented letters of `text` on a card whose country uses `accents`. */
+export function rateAccents(text: string, accents: string): number {
+  const foreignLetters =
+    text
+      .toLowerCase()
+      .match(/[à-öø-ɏ]/g)
+      ?.filter((letter) => !accents.includes(letter)) ?? [];
+  return foreignLetters.length * (accents === '' ? -0.7 : -3);
 }
 
 /** Swaps characters for their alternatives where that gives a more probable line, keeping every probability. */

@@ -8,6 +8,7 @@ import {
   measureProminence,
   measureProse,
   measureSizeChange,
+  sumCutCohesion,
   type FieldModel,
 } from './features';
 
@@ -100,7 +101,7 @@ function countExtraAddresses({ phrases }: Candidate): number {
 }
 
 function hasLabel({ phrases }: Candidate): boolean {
-  return phrases[0]?.opening.isAddressLabel === true;
+  return phrases.some(({ opening }) => opening.isAddressLabel);
 }
 
 export const ADDRESS_MODEL: FieldModel = {
@@ -120,6 +121,11 @@ export const ADDRESS_MODEL: FieldModel = {
     separators: [1.5, countSeparators],
     columnGaps: [-2.5, ({ text }) => countMatches(text, /\t/g)],
     unmarkedEdges: [-1.2, countUnmarkedEdges],
+    cutsInsideAddress: [-6, sumCutCohesion],
+    unmarkedFirstColumn: [
+      -2.5,
+      ({ text }) => measureAddressEvidence(tagText(text.split(COLUMN_SEPARATOR)[0] ?? '')) === 0,
+    ],
     extraAddresses: [-7, countExtraAddresses],
     notice: [-2, isNotice],
     legalForm: [-3, (candidate) => hasTerm(candidate, 'legalForms') && !/\bCO,? \d/.test(candidate.text)],

@@ -4,6 +4,7 @@ import type { AssignedTexts, Suspect } from '../drafts';
 import { formatValue } from '../fieldValues';
 import type { CardLocale } from '../locale';
 import { getExtent, getMedian } from '../text/geometry';
+import { hasCjk } from '../text/scripts';
 import { joinSegments, sliceSegment, type Segment } from '../text/segments';
 import { getCoverage, tagText } from '../vocabulary/terms';
 import { listCandidates, type Candidate } from './candidates';
@@ -21,6 +22,12 @@ export function createSideContext(rows: Segment[], { email, website }: AssignedT
     mailboxes: mailbox && getCoverage(tagText(mailbox), 'genericMailboxes') < 1 ? [mailbox] : [],
     domainNames: [emailDomain, website && getHostname(formatValue('website', website.segment.text))].flatMap(
       (hostname) => (hostname && !isFreeMailDomain(hostname) ? (getDomainWithoutSuffix(hostname) ?? []) : []),
+    ),
+    cjkText: tagText(
+      rows
+        .map(({ text }) => text)
+        .filter(hasCjk)
+        .join('\n'),
     ),
     medianTextSize: Math.max(1, getMedian(textSizes)),
     maxTextSize: Math.max(1, ...textSizes),

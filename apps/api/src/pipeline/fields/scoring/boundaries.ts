@@ -1,72 +1,81 @@
 import { CJK_CLASS, hasCjk, ICON_CLASS } from '../text/scripts';
-import { findTerms, hasTerm, tagText } from '../vocabulary/terms';
+import { findTerms, hasTerm, tagText, type TaggedText } from '../vocabulary/terms';
 
 /** A position in a row where one field may end and another begin. The separator runs from `start` to `end`. */
 export interface Boundary {
   start: number;
   end: number;
-  /** How strongly the text on both sides belongs together: 0 at a column gap, 1 between two Latin words. */
+  /** How strongly the text on both sides belongs together, from 0 at a column gap to 1. */
   cohesion: number;
   /** Whether the separator is a label such as "Address:". */
   isAddressLabel?: boolean;
 }
 
 /** Column gaps, bars, bullets, and dashes and slashes between spaces. */
-export const COLUMN_SEPARATOR = /\s*[\t|•·●■◆]\s*| [/\p{Pd}] /gu;
+export const COLUMN_SEPARATOR = /\s*[\t|•·●■◆]\s*| [/・\p{Pd}] /gu;
 
-const SEPARATORS: [pattern: RegExp, cohesion: number][] = [
-  [COLUMN_SEPARATOR, 0],
-  [new RegExp(`(?<=[${CJK_CLASS}]) (?=[A-Za-z]{4})|(?<=[A-Za-z.]{4}) (?=[${CJK_CLASS}])`, 'gu'), 0.15],
-  [/ ?[,:;/–—] ?| (?=\()/g, 0.3],
-  [new RegExp(`(?<=[${CJK_CLASS}]) | (?=[${CJK_CLASS}〒])`, 'gu'), 0.35],
-  [new RegExp(`(?<=[${CJK_CLASS}])(?=[A-Z(])|(?<=[a-z])(?=[${CJK_CLASS}])|(?=〒)|・`, 'gu'), 0.6],
-  [/ /g, 1],
-];
-const TERM_EDGE_COHESION = 0.6;
+const SEPARATORS: Record<string, [cohesion: number, pattern: RegExp]> = {
+  column: [0, COLUMN_SEPARATOR],
+  spaceBetweenScripts: [
+    0.1,
+    new RegExp(`(?<=[${CJK_CLASS}]) (?=[A-Za-z]{4})|(?<=[A-Za-z.]{4}) (?=[${CJK_CLASS}])`, 'gu'),
+  ],
+  afterMonogram: [0.3, /(?<=^\(?[\p{L}\d]{1,2}\)?) (?=\p{Lu})|(?<=^\(?[A-Z]{1,2}\)) ?/gu],
+  punctuation: [0.3, / ?[,:;/–—] ?| (?=\()|(?<=\p{L})(?:- | -)(?=\p{L})/gu],
+  spaceInCjk: [0.4, new RegExp(`(?<=[${CJK_CLASS}]) | (?=[${CJK_CLASS}〒])`, 'gu')],
+  scriptChange: [0.6, new RegExp(`(?<=[${CJK_CLASS}])(?=[A-Z(])|(?<=[A-Za-z]{3})(?=[${CJK_CLASS}])|(?=〒)|・`, 'gu')],
+  caseChange: [0.9, /(?<=\p{Lu}{4}) (?=\p{Lu}?\p{Ll})|(?<=\p{Ll}{2}) (?=\p{Lu}{3})/gu],
+};
+const CJK_TERM_EDGE_COHESION = 0.6;
+const LATIN_TERM_EDGE_COHESION = 0.9;
 const ICON = new RegExp(`\\s?[${ICON_CLASS}]+\\s?`, 'gu');
 
-/** CJK text has no spaces, so the edges of titles, department suffixes and legal forms are boundaries too. */
-function findTermEdges(text: string): Boundary[] {
-  if (!hasCjk(text)) return [];
-  const terms = findTerms(tagText(text), 'titles', 'departmentSuffixes', 'legalForms');
-  return terms.map(({ end }) => ({ start: end, end, cohesion: TERM_EDGE_COHESION }));
+/** A field can end after certain terms with no separator, in CJK text even with no space. */
+function findTermEdges(row: TaggedText): Boundary[] {
+  if (hasCjk(row.text)) {
+    const terms = findTerms(row, 'titles', 'departmentSuffixes', 'legalForms');
+    return terms.map(({ end }) => ({ start: end, end, cohesion: CJK_TERM_EDGE_COHESION }));
+  }
+  return findTerms(row, 'familyNames', 'legalForms').map((term) => {
+    const end = term.end + Number(row.text[term.end] === '.');
+    return { start: end, end, cohesion: LATIN_TERM_EDGE_COHESION };
+  });
 }
 
-function findIcons(text: string): Boundary[] {
-  return [...text.matchAll(ICON)].map(({ 0: icon, index }) => ({
+function findMatches(text: string, pattern: RegExp, cohesion: number): Boundary[] {
+  return [...text.matchAll(pattern)].map(({ 0: separator, index }) => ({
     start: index,
-    end: index + icon.length,
-    cohesion: 0,
-    isAddressLabel: hasTerm(tagText(icon), 'address'),
+    end: index + separator.length,
+    cohesion,
   }));
 }
 
-function findAddressLabels(text: string): Boundary[] {
-  return findTerms(tagText(text), 'address').flatMap(({ start, end }) => {
-    const isLetter = end - start === 1;
-    const separator = (isLetter ? /^(?:\s?[:.|]\s?|\t| (?=\d))/ : /^[.\s]*[:|】\])]?\s*/).exec(text.slice(end));
-    const isLabel =
-      separator &&
-      /(?:^|[\t|] ?)[【[(]?$/.test(text.slice(0, start)) &&
-      (/[\d市:]/.test(text.slice(end)) || /^add?r/i.test(text.slice(start)));
+function findIcons(text: string): Boundary[] {
+  return findMatches(text, ICON, 0).map((icon) => ({
+    ...icon,
+    isAddressLabel: hasTerm(tagText(text.slice(icon.start, icon.end)), 'address'),
+  }));
+}
+
+function findAddressLabels(row: TaggedText): Boundary[] {
+  return findTerms(row, 'address').flatMap(({ text, start, end }) => {
+    const textAfter = row.text.slice(end);
+    const separator = (text.length === 1 ? /^(?:\s?[:.|]\s?|\t| (?=\d))/ : /^[.\s]*[:|】\])]?\s*/).exec(textAfter);
+    const startsColumn = /(?:^|[\t|] ?)[【[(]?$/.test(row.text.slice(0, start));
+    const isLabel = separator && startsColumn && (/[\d市〒:]/.test(textAfter) || /^add?r/.test(text));
     return isLabel ? [{ start, end: end + separator[0].length, cohesion: 0, isAddressLabel: true }] : [];
   });
 }
 
 /** Returns the boundaries of a row in order, its two ends included. */
 export function findBoundaries(text: string): Boundary[] {
+  const row = tagText(text);
   const proposals = [
     ...findIcons(text),
-    ...findAddressLabels(text).reverse(),
-    ...[0, text.length].map((offset) => ({ start: offset, end: offset, cohesion: 0 })),
-    ...SEPARATORS.flatMap(([pattern, cohesion]) =>
-      [...text.matchAll(pattern)].map(({ 0: separator, index }) => ({
-        start: index,
-        end: index + separator.length,
-        cohesion,
-      })),
-    ),
-    ...findTermEdges(text),
+    ...findAddressLabels(row),
+    ...findMatches(text, /^|$/g, 0),
+    ...Object.values(SEPARATORS).flatMap(([cohesion, pattern]) => findMatches(text, pattern, cohesion)),
+    ...findTermEdges(row),
   ];
   const boundaries: Boundary[] = [];
   for (const proposal of proposals) {

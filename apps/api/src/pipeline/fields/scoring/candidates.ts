@@ -46,10 +46,9 @@ function listPhrases(row: Segment): Phrase[] {
 
 /** Returns the phrases that could continue `phrase` on the nearest line below it. */
 function findContinuations(phrase: Phrase, phrases: Phrase[]): Phrase[] {
-  if (phrase.closing.cohesion > 0 || phrase.opening.cohesion === 1) return [];
+  if (phrase.closing.cohesion > 0) return [];
   const phrasesBelow = phrases.filter(
-    ({ row, opening, closing, extent }) =>
-      row !== phrase.row && opening.cohesion === 0 && closing.cohesion < 1 && isNextLine(phrase.extent, extent),
+    ({ row, opening, extent }) => row !== phrase.row && opening.cohesion === 0 && isNextLine(phrase.extent, extent),
   );
   const nearestEdge = Math.min(...phrasesBelow.map(({ extent }) => extent.before));
   const nearestRows = phrasesBelow

@@ -15,6 +15,7 @@ import type { Candidate, Phrase } from './candidates';
 import {
   countLineBreaks,
   countSeparators,
+  hasCommonNounEnding,
   isListItem,
   isNotice,
   measureProminence,
@@ -47,7 +48,11 @@ function isGeneric(tagged: TaggedText): boolean {
 }
 
 function isTagline(phrase: Phrase): boolean {
-  return !hasLegalForm(phrase) && !isGeneric(phrase) && (measureProse(phrase) > 0 || /[,.] /.test(phrase.text));
+  return (
+    !hasLegalForm(phrase) &&
+    !isGeneric(phrase) &&
+    (measureProse(phrase) > 0 || isNotice(phrase) || /[,.] /.test(phrase.text))
+  );
 }
 
 /** Returns how likely `lower` is to continue the name on the line above it, from -1 to 1. */
@@ -60,6 +65,18 @@ function measureContinuation(upper: Phrase, lower: Phrase): number {
   const isUpperCase = !/[\p{Ll}\p{Lo}\d]/u.test(upper.text + lower.text);
   const hasDescriptor = hasLegalForm(lower) || hasTerm(lower, 'businessWords');
   return Math.min(1, 0.55 * Number(isSameSize) + 0.55 * Number(isUpperCase) + 0.4 * Number(hasDescriptor));
+}
+
+/** A monogram that was read as a part of the line beside it, as in "WH Wexley Holdings". */
+function hasLeadingInitials({ tokens: [first, ...others] }: Candidate): boolean {
+  return (
+    first !== undefined &&
+    others
+      .map(({ text }) => text.charAt(0))
+      .join('')
+      .startsWith(first.text) &&
+    /^[a-z]/.test(first.text)
+  );
 }
 
 /** A Latin word mark beside a CJK name that is complete without it. */
@@ -113,15 +130,22 @@ export const COMPANY_MODEL: FieldModel = {
     digits: [-2, ({ text }) => /\d\d/.test(text)],
     noLetters: [-6, ({ text }) => !/\p{L}/u.test(text)],
     prose: [-4, measureProse],
+    commonNounEnding: [0.5, hasCommonNounEnding],
     listItem: [-2.5, isListItem],
     notice: [-4, isNotice],
     separators: [-2.5, countSeparators],
-    wordMark: [-3, hasWordMark],
+    wordMark: [-4, hasWordMark],
+    leadingInitials: [-4, hasLeadingInitials],
     lineBreaks: [-2.5, countLineBreaks],
     continuedName: [5.5, (candidate) => sumLinePairs(candidate, measureContinuation)],
     tooLong: [-0.7, ({ tokens, isCjk }) => Math.max(0, tokens.length - (isCjk ? 22 : 6))],
   },
-  relations: {},
+  relations: {
+    apartFromName: [
+      0.8,
+      (candidate, { fullName }) => fullName !== undefined && 1 - measureProximity(candidate, fullName),
+    ],
+  },
 };
 
 /** Furigana above a company's name. */

@@ -1,3 +1,4 @@
+import { FIELD_LABELS } from '../contacts/labels';
 import type { CardLocale } from '../locale';
 import { getDistance, getMisalignment, getSizeRatio } from '../text/geometry';
 import { countMatches, hasCjk } from '../text/scripts';
@@ -34,6 +35,8 @@ export interface SideContext extends CardLocale {
   mailboxes: string[];
   /** Domains without their public suffix, free-mail domains excluded. */
   domainNames: string[];
+  /** The rows that have CJK text. */
+  cjkText: TaggedText;
   medianTextSize: number;
   maxTextSize: number;
 }
@@ -79,6 +82,10 @@ export function countSeparators({ text }: Candidate): number {
   return countMatches(text, COLUMN_SEPARATOR);
 }
 
+export function sumCutCohesion({ phrases }: Candidate): number {
+  return phrases.reduce((sum, { opening, closing }) => sum + opening.cohesion + closing.cohesion, 0);
+}
+
 export function countLineBreaks({ phrases }: Candidate): number {
   return phrases.length - 1;
 }
@@ -117,6 +124,13 @@ export function isNotice(candidate: TaggedText): boolean {
   return isExtension || hasTerm(candidate, 'noticeWords', 'socialNetworks') || /@|www/.test(candidate.text);
 }
 
+/** Whether a word has an ending that is common in English and Romance nouns and rare in names. */
+export function hasCommonNounEnding({ text }: Candidate): boolean {
+  return /\p{L}{3}(?:tions?|ments?|ics|als|ware|works|ology|ities|ity|ives?|ures?|ices?|ção|ções|ción|agem|dade|mentos?|ias)(?!\p{L})/iu.test(
+    text,
+  );
+}
+
 /** Whether the text comes from a row such as "Gates · Railings · Stairs", which lists products or services. */
 export function isListItem({ phrases }: Candidate): boolean {
   return phrases.some(
@@ -138,10 +152,7 @@ function isWrapped({ phrases: [first, second] }: Candidate): boolean {
 
 /** Features of every field. */
 export const COMMON_FEATURES: Features<SideContext> = {
-  cutsCohesiveText: [
-    -5,
-    ({ phrases }) => phrases.reduce((sum, { opening, closing }) => sum + opening.cohesion + closing.cohesion, 0),
-  ],
+  cutsCohesiveText: [-8, sumCutCohesion],
   misalignedLines: [
     -1.5,
     (candidate) =>
@@ -152,7 +163,8 @@ export const COMMON_FEATURES: Features<SideContext> = {
     -3,
     (candidate) => endsWithTerm(candidate, 'connectives') && !hasTerm(candidate, 'stateCodes', 'postNominals'),
   ],
-  onlyLabel: [-4, (candidate) => getCoverage(candidate, 'phone', 'mobile', 'fax', 'email', 'website', 'address') === 1],
+  leadingConnective: [-3, ({ text }) => /^(?:of|and|&|de|da|do|und|et) /.test(text)],
+  onlyLabel: [-4, (candidate) => getCoverage(candidate, ...FIELD_LABELS) === 1],
   linesInTwoScripts: [
     -6,
     ({ phrases, isCjk }) => isCjk && phrases.some(({ text }) => !hasCjk(text) && /\p{L}{2}/u.test(text)),

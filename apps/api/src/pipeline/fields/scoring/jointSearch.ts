@@ -38,7 +38,7 @@ const MAX_SCORE_DEFICIT = 14;
 const COMMON_RELATIONS: Features<Selection> = {
   // Both neighbours paid for the cut between them, although a cut that leaves no text over is the likelier kind.
   sharesCut: [
-    7,
+    13,
     ({ phrases }, selection) => {
       const cuts = phrases.flatMap(({ opening, closing }) => [opening, closing]).filter(({ cohesion }) => cohesion > 0);
       if (cuts.length === 0) return 0;

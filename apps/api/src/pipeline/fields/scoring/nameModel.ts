@@ -1,11 +1,13 @@
 import { matchDomainName, matchMailbox } from '../crossChecks';
 import { getNameWords, isWordOf, KANA_ONLY, romanizeName } from '../personNames';
 import { getSizeRatio } from '../text/geometry';
+import { countMatches } from '../text/scripts';
 import { endsWithTerm, getCoverage, hasTerm, startsWithTerm } from '../vocabulary/terms';
 import type { Candidate } from './candidates';
 import {
   countLineBreaks,
   countSeparators,
+  hasCommonNounEnding,
   isListItem,
   isNotice,
   measureProminence,
@@ -56,6 +58,7 @@ const OTHER_FIELD_FEATURES: Features<SideContext> = {
   titleWord: [-5, (candidate) => hasTerm(candidate, 'titles')],
   placeName: [-3, (candidate) => getCoverage(candidate, 'regions', 'streetWords', 'buildingWords') > 0.6],
   prose: [-3.5, measureProse],
+  commonNounEnding: [-1.5, hasCommonNounEnding],
   listItem: [-2.5, isListItem],
   notice: [-3, isNotice],
 };
@@ -67,6 +70,7 @@ export const NAME_MODEL: FieldModel = {
     ...OTHER_FIELD_FEATURES,
     nameShape: [3.5, (candidate) => hasLatinNameShape(candidate) || hasCjkNameShape(candidate)],
     givenName: [2.5, (candidate) => (candidate.isCjk ? endsWithTerm : hasTerm)(candidate, 'givenNames')],
+    unknownSingleWord: [-2, (candidate) => candidate.tokens.length === 1 && !hasTerm(candidate, 'givenNames')],
     familyName: [1.5, (candidate) => hasTerm(candidate, 'familyNames')],
     cjkFamilyName: [3, measureCjkFamilyName],
     halfOfJapaneseName: [
@@ -117,10 +121,15 @@ export const NAME_READING_MODEL: FieldModel = {
     knownName: [3, (candidate) => !candidate.isCjk && hasTerm(candidate, 'givenNames', 'familyNames')],
     spelledByMailbox: [4, measureMailboxMatch],
 
-    spansColumnGap: [0.5, ({ text }) => KANA_ONLY.test(text) && text.includes('\t')],
+    rubySpacing: [2, (candidate) => KANA_ONLY.test(candidate.text) && countSeparators(candidate)],
   },
   relations: {
     noCjkName: [-20, (_candidate, { fullName }) => !fullName?.isCjk],
+    incomplete: [
+      -6,
+      ({ tokens, isCjk }, { fullName }) =>
+        isCjk && tokens.length < 1.25 * countMatches(fullName?.text ?? '', /\p{Script=Han}/gu),
+    ],
     nearName: [5.5, (candidate, { fullName }) => measureProximity(candidate, fullName)],
     asLargeAsName: [
       -1.5,

@@ -42,16 +42,18 @@ const OTHER_FIELD_FEATURES: Features<SideContext> = {
   address: [-5, (candidate) => candidate.phrases.some((phrase) => measureAddressEvidence(phrase) === 1)],
   digits: [-3, ({ text }) => /\d{3}/.test(text)],
   noLetters: [-6, ({ text }) => !/\p{L}/u.test(text)],
-  monogram: [
-    -5,
-    (candidate, context) => /^[A-Z]{1,2}$/.test(candidate.text) && measureProminence(candidate, context) > 0.3,
+  tooShort: [
+    -4,
+    (candidate) => !candidate.isCjk && candidate.text.length <= 3 && !hasTerm(candidate, 'titles', 'businessFunctions'),
   ],
+  furigana: [-3, ({ text }) => /^[\p{Script=Hiragana}\s]+$/u.test(text)],
+
   onlyPostNominals: [-3, (candidate) => getCoverage(candidate, 'postNominals') === 1],
-  prose: [-4, measureProse],
+  prose: [-5, measureProse],
   listItem: [-2.5, isListItem],
   notice: [-2, isNotice],
   prominence: [-1, (candidate, context) => Math.max(0, measureProminence(candidate, context))],
-  latinOnCjkCard: [-2, ({ isCjk }, { language }) => !isCjk && language !== 'en'],
+  latinOnCjkCard: [-1.5, ({ isCjk }, { language }) => !isCjk && language !== 'en'],
   cjkOnLatinCard: [-3, ({ isCjk }, { language }) => isCjk && language === 'en'],
   twoScripts: [-3, ({ isCjk, text }) => isCjk && /[a-z]{4}/.test(text)],
   columnGaps: [-2, ({ text }) => text.includes('\t')],
@@ -74,7 +76,8 @@ export const TITLE_MODEL: FieldModel = {
       -3,
       (candidate) => candidate.isCjk && !endsWithTerm(candidate, 'titles') && !AGENT_NOUN.test(candidate.text),
     ],
-    unit: [-2.5, hasUnit],
+    unit: [-2.5, (candidate) => hasUnit(candidate) && (candidate.isCjk || /[,|]/.test(candidate.text))],
+    translation: [-4, ({ isCjk }, { cjkText }) => !isCjk && hasTerm(cjkText, 'titles')],
     separators: [-1, countSeparators],
     severalTitles: [
       2,
@@ -103,6 +106,8 @@ export const DEPARTMENT_MODEL: FieldModel = {
   features: {
     ...OTHER_FIELD_FEATURES,
     unitName: [6.5, isUnitName],
+    translation: [-4, ({ isCjk }, { cjkText }) => !isCjk && hasUnit(cjkText)],
+    cjkWithoutUnit: [-2, (candidate) => candidate.isCjk && !hasUnit(candidate)],
     onlyUnitWord: [-5, (candidate) => getCoverage(candidate, 'departmentUnits') === 1],
     businessFunction: [1.5, (candidate) => hasTerm(candidate, 'businessFunctions')],
     onlyBusinessFunctions: [

@@ -8,6 +8,7 @@ import { restoreSpacing } from './spacing';
 const MAX_ROW_GAP = 4;
 const MAX_SPACE_GAP = 0.5;
 const MIN_SIZE_RATIO = 0.5;
+const FURIGANA = /^[\p{Script=Hiragana}\s]+$/u;
 const COMPATIBILITY_FORMS = /[\u3000！-～℡№㈱㈲ﬀ-ﬆ]/g;
 
 interface Fragment {
@@ -30,15 +31,13 @@ function getGap(first: Extent, second: Extent): number {
   return (second.start - first.end) / Math.max(first.textSize, second.textSize);
 }
 
-function continuesRow(last: Extent, next: Extent): boolean {
+function continuesRow({ segment: row, extent: last }: Fragment, { segment, extent: next }: Fragment): boolean {
   const overlap = Math.min(last.after, next.after) - Math.max(last.before, next.before);
   const gap = getGap(last, next);
-  return (
-    overlap > 0.6 * Math.min(last.textSize, next.textSize) &&
-    getSizeRatio(last, next) > MIN_SIZE_RATIO &&
-    gap > -1 &&
-    gap < MAX_ROW_GAP
-  );
+  if (overlap < 0.6 * Math.min(last.textSize, next.textSize) || gap < -1) return false;
+  // Furigana is spread over the much larger characters of the name, and small kana differ widely in size.
+  if (FURIGANA.test(row.text + segment.text)) return gap < 3 * MAX_ROW_GAP;
+  return getSizeRatio(last, next) > MIN_SIZE_RATIO && gap < MAX_ROW_GAP;
 }
 
 function chainSegments(segments: Segment[], isVertical: boolean): Segment[] {
@@ -48,7 +47,7 @@ function chainSegments(segments: Segment[], isVertical: boolean): Segment[] {
   // The extent of a row is that of its last fragment, so that a slightly skewed row stays together.
   const rows: Fragment[] = [];
   for (const { segment, extent } of fragments) {
-    const row = rows.findLast((candidate) => continuesRow(candidate.extent, extent));
+    const row = rows.findLast((candidate) => continuesRow(candidate, { segment, extent }));
     if (row) {
       const isWordGap = getGap(row.extent, extent) < MAX_SPACE_GAP && getSizeRatio(row.extent, extent) > 0.7;
       row.segment = joinSegments([row.segment, segment], isWordGap ? ' ' : '\t');

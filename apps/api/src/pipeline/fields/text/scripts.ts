@@ -19,6 +19,10 @@ export function hasCjk(text: string): boolean {
   return CJK_CHARACTER.test(text);
 }
 
+export function hasIcon(text: string): boolean {
+  return Object.values(ICON_CHARACTERS).some((icon) => text.includes(icon));
+}
+
 /** `pattern` must have the global flag. */
 export function countMatches(text: string, pattern: RegExp): number {
   return text.match(pattern)?.length ?? 0;

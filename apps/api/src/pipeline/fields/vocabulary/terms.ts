@@ -58,9 +58,10 @@ function indexTerm(category: TermCategory, definition: string): void {
   for (const entryKey of definition.startsWith('*') ? [key, `*${key.trim()}`] : [key]) {
     entriesByKey.set(entryKey, [...(entriesByKey.get(entryKey) ?? []), { category, text, reading }]);
   }
+  if (reading) indexTerm('familyNames', reading);
 }
 
-export function listTerms(category: TermCategory): string[] {
+function listTerms(category: TermCategory): string[] {
   return Object.values<string[]>(TERM_LISTS[category]).flatMap((rows) => rows.flatMap((row) => row.split(', ')));
 }
 
