@@ -34,32 +34,46 @@ export async function rotateImage(image: RasterImage, clockwiseDegrees: number):
   return clockwiseDegrees === 0 ? image : readRaster(openRaster(image).rotate(clockwiseDegrees));
 }
 
-/** Maps `quad` to an image of `size` by bilinear sampling. Beyond its border, `image` repeats its edge pixels. */
+const RED_BLUE_MASK = 0xff00ff;
+const GREEN_MASK = 0xff00;
+
+/** Mixes two packed 24-bit colours. `weight` is the share of `second`, out of 256. */
+function blendColors(first: number, second: number, weight: number): number {
+  const redBlue = Math.imul(first & RED_BLUE_MASK, 256 - weight) + Math.imul(second & RED_BLUE_MASK, weight);
+  const green = (first & GREEN_MASK) * (256 - weight) + (second & GREEN_MASK) * weight;
+  return (((redBlue + 0x800080) >>> 8) & RED_BLUE_MASK) | (((green + 0x8000) >>> 8) & GREEN_MASK);
+}
+
+/** Maps `quad` to an image of `size` by bilinear sampling. `image`, at least 2 x 2, repeats its edge pixels outwards. */
 export function warpQuad(image: RasterImage, quad: Quad, { width, height }: Size): RasterImage {
   const [a, b, c, d, e, f, g, h] = createHomography(quad);
-  const source = image.data;
+  const source = new DataView(image.data.buffer, image.data.byteOffset, image.data.length);
+  // Each pixel is written as four bytes, so the last one needs a spare byte.
+  const target = new DataView(new ArrayBuffer(3 * width * height + 1));
   const rowLength = 3 * image.width;
-  const [maxX, maxY] = [image.width - 1.001, image.height - 1.001];
-  const data = new Uint8Array(3 * width * height);
-  for (let row = 0, target = 0; row < height; row++) {
+  const [maxX, maxY] = [256 * (image.width - 1) - 1, 256 * (image.height - 1) - 1];
+  for (let row = 0, targetOffset = 0; row < height; row++) {
     const v = (row + 0.5) / height;
-    for (let column = 0; column < width; column++) {
+    for (let column = 0; column < width; column++, targetOffset += 3) {
       const u = (column + 0.5) / width;
-      const scale = 1 / (g * u + h * v + 1);
-      const x = (a * u + b * v + c) * scale - 0.5;
-      const y = (d * u + e * v + f) * scale - 0.5;
-      // Fixed point with 8 fractional bits.
-      const fixedX = (256 * (x < 0 ? 0 : x > maxX ? maxX : x)) | 0;
-      const fixedY = (256 * (y < 0 ? 0 : y > maxY ? maxY : y)) | 0;
-      const rightWeight = fixedX & 255;
-      const lowerWeight = fixedY & 255;
-      const start = (fixedY >> 8) * rowLength + 3 * (fixedX >> 8);
-      for (let offset = start; offset < start + 3; offset++) {
-        const upper = source[offset]! * (256 - rightWeight) + source[offset + 3]! * rightWeight;
-        const lower = source[offset + rowLength]! * (256 - rightWeight) + source[offset + rowLength + 3]! * rightWeight;
-        data[target++] = (upper * (256 - lowerWeight) + lower * lowerWeight + 32768) >> 16;
-      }
+      // Coordinates are in fixed point with 8 fractional bits, measured from the first pixel's centre.
+      const scale = 256 / (g * u + h * v + 1);
+      const x = Math.max(0, Math.min(maxX, ((a * u + b * v + c) * scale - 127.5) | 0));
+      const y = Math.max(0, Math.min(maxY, ((d * u + e * v + f) * scale - 127.5) | 0));
+      const upperOffset = (y >> 8) * rowLength + 3 * (x >> 8);
+      const lowerOffset = upperOffset + rowLength;
+      const upper = blendColors(
+        source.getInt32(upperOffset, true),
+        source.getInt32(upperOffset + 2, true) >> 8,
+        x & 255,
+      );
+      const lower = blendColors(
+        source.getInt32(lowerOffset, true),
+        source.getInt32(lowerOffset + 2, true) >> 8,
+        x & 255,
+      );
+      target.setInt32(targetOffset, blendColors(upper, lower, y & 255), true);
     }
   }
-  return { data, width, height };
+  return { data: new Uint8Array(target.buffer, 0, 3 * width * height), width, height };
 }

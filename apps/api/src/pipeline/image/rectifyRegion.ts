@@ -1,6 +1,6 @@
 import type { Quad, RasterImage } from '../types';
 import { computeDistance, estimateAspectRatio, scaleQuad } from './geometry';
-import { decodePhoto, warpQuad } from './raster';
+import { decodePhoto, resizeImage, warpQuad } from './raster';
 
 const MIN_CARD_LENGTH = 1000;
 const MAX_CARD_LENGTH = 1600;
@@ -19,6 +19,7 @@ function measureLongestSide([a, b, c, d]: Quad): number {
  * there, `jpeg` is decoded again at a higher resolution.
  */
 export async function rectifyRegion(jpeg: Buffer, preview: RasterImage, region: Quad): Promise<RasterImage> {
+  if (Math.min(preview.width, preview.height) < 2) return resizeImage(preview, { width: 2, height: 2 });
   const regionLength = measureLongestSide(region);
   const hasLostDetail = Math.max(preview.width, preview.height) === PREVIEW_LENGTH && regionLength < MIN_CARD_LENGTH;
   const photo = hasLostDetail
@@ -27,7 +28,7 @@ export async function rectifyRegion(jpeg: Buffer, preview: RasterImage, region: 
   const scale = photo.width / preview.width;
   const length = Math.max(MIN_CARD_LENGTH, Math.min(MAX_CARD_LENGTH, OVERSAMPLING * scale * regionLength));
   const aspectRatio = estimateAspectRatio(region, preview);
-  const width = Math.ceil(length * Math.min(1, aspectRatio));
-  const height = Math.ceil(length / Math.max(1, aspectRatio));
+  const width = Math.max(2, Math.round(length * Math.min(1, aspectRatio)));
+  const height = Math.max(2, Math.round(length / Math.max(1, aspectRatio)));
   return warpQuad(photo, scaleQuad(region, scale), { width, height });
 }

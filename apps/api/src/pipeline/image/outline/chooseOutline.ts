@@ -20,7 +20,7 @@ const MAX_ELONGATION = 2.6;
 /** Text within this fraction of the card's size from its outline may be on a part that blends into the desk. */
 const NEARBY_TEXT_DISTANCE = 0.6;
 const MAX_PARALLEL_SKEW = 0.07;
-const MAX_SCAN_SKEW = 0.012;
+const MAX_SCAN_SKEW = 0.025;
 
 export interface CardOutline {
   corners: Quad;

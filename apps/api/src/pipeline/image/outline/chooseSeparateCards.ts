@@ -4,16 +4,17 @@ import { isBoxOnScan } from './chooseOutline';
 import { countPrintPixels } from './countPrintPixels';
 import { isCardShaped, type OutlineCandidate } from './findOutlineCandidates';
 
-const MIN_QUALITY = 0.55;
+const MIN_QUALITY = 0.45;
 const MIN_SUPPORT = 0.78;
 const MIN_AREA_FRACTION = 0.015;
 /** Cards are all about one size. Perspective accounts for most of this ratio to the median card's area. */
 const MAX_AREA_RATIO = 1.7;
-const MAX_CANDIDATE_COUNT = 120;
+const MAX_CANDIDATE_COUNT = 250;
 /** The least share of a card's pixels that is print. A gap between cards, a tile or a blank panel has less. */
-const MIN_PRINT_FRACTION = 0.003;
-/** A design with more card-shaped, equal boxes than this is less likely than several cards on a printed sheet. */
-const MAX_BOX_COUNT = 4;
+const MIN_PRINT_FRACTION = 0.001;
+/** Wider than `isCardShaped`, because cards near the border of a photo are more distorted. */
+const MIN_ELONGATION = 1.3;
+const MAX_ELONGATION = 2.1;
 
 function isOverlapping(first: Quad, second: Quad): boolean {
   const reachesInto = (quad: Quad, other: Quad): boolean =>
@@ -21,8 +22,8 @@ function isOverlapping(first: Quad, second: Quad): boolean {
   return reachesInto(first, second) || reachesInto(second, first);
 }
 
-function rateCard({ quad, quality, support }: OutlineCandidate): number {
-  return quality * support ** 2 * computeArea(quad) ** 0.5;
+function rateCard({ quad, quality, support, elongation }: OutlineCandidate): number {
+  return quality ** 0.5 * support ** 4 * computeArea(quad) ** 0.4 * (isCardShaped(elongation) ? 1 : 0.93);
 }
 
 /** Greedily collects the best candidates of about `area` that do not overlap. */
@@ -49,10 +50,8 @@ function hasPrintAround(photo: RasterImage, surface: Quad, boxes: Quad[]): boole
 /** Chooses the set of equal-sized, separate cards that best explains the edges of `photo`. */
 export function chooseSeparateCards(allCandidates: OutlineCandidate[], photo: RasterImage): Quad[] {
   const candidates = allCandidates
-    .filter(
-      ({ quality, support, elongation }) =>
-        quality >= MIN_QUALITY && support >= MIN_SUPPORT && isCardShaped(elongation),
-    )
+    .filter(({ quality, support }) => quality >= MIN_QUALITY && support >= MIN_SUPPORT)
+    .filter(({ elongation }) => elongation >= MIN_ELONGATION && elongation <= MAX_ELONGATION)
     .filter(({ quad }) => computeArea(quad) >= MIN_AREA_FRACTION * photo.width * photo.height)
     .slice(0, MAX_CANDIDATE_COUNT)
     .filter(({ quad }) => countPrintPixels(photo, quad) > MIN_PRINT_FRACTION * computeArea(quad))
@@ -63,7 +62,6 @@ export function chooseSeparateCards(allCandidates: OutlineCandidate[], photo: Ra
     .reduce((best, layout) => (rateLayout(layout) > rateLayout(best) ? layout : best), [])
     .map(({ quad }) => quad);
 
-  if (cards.length > MAX_BOX_COUNT) return cards;
   const enclosingCard = candidates.find(({ quad }) => cards.every((card) => isBoxOnCard(card, quad)))?.quad;
   if (enclosingCard && hasPrintAround(photo, enclosingCard, cards)) return [enclosingCard];
   const frame = createRectangle(0, 0, photo.width, photo.height);

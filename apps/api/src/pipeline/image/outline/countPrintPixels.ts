@@ -2,7 +2,7 @@ import type { Quad, RasterImage } from '../../types';
 import { computeBounds, containsPoint, expandQuad } from '../geometry';
 
 const SAMPLE_STEP = 2;
-const MIN_CURVATURE = 20;
+const MIN_CURVATURE = 14;
 /** Keeps the edges of the quads themselves out of the count, as a fraction of their size. */
 const EDGE_CLEARANCE = 0.04;
 

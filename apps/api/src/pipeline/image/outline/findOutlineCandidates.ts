@@ -1,3 +1,4 @@
+import { setImmediate } from 'node:timers/promises';
 import type { Quad, RasterImage } from '../../types';
 import { computeArea, estimateAspectRatio, rotateCorners, scaleQuad, type Size } from '../geometry';
 import { resizeImage } from '../raster';
@@ -111,6 +112,8 @@ export async function findOutlineCandidates(photo: RasterImage, options: SearchO
   if (Math.min(size.width, size.height) < MIN_SIDE_LENGTH) return [];
   const field = computeGradientField(await resizeImage(photo, size));
   const lines = findEdgeSegments(field, options.lineCount).map((segment) => new EdgeLine(segment, field));
+  // The API process runs this search too, so other requests get a turn between its halves.
+  await setImmediate();
 
   return lines
     .flatMap((first, index) => {
