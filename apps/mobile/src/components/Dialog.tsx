@@ -40,7 +40,7 @@ export function Dialog({ isOpen, title, onClose, buttons, isPadded = true, child
             {buttons && (
               <Row gap="sm" isWrapping style={styles.buttons}>
                 {buttons.map((button) => (
-                  <Button key={button.label} {...button} />
+                  <Button key={button.label} style={styles.button} {...button} />
                 ))}
               </Row>
             )}
@@ -93,5 +93,6 @@ const useStyles = createStyles(({ colors, spacing, radius, shadows }) => ({
   title: { flex: 1, marginVertical: spacing.sm },
   content: { paddingBottom: spacing.lg },
   padded: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  button: { minWidth: 88 },
   buttons: { justifyContent: 'flex-end', marginTop: spacing.sm },
 }));

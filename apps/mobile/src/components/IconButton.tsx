@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { radius, sizes, type ColorName } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
@@ -14,8 +14,19 @@ export interface IconButtonProps {
 }
 
 export function IconButton({ icon, label, onPress, color = 'textMuted', isDisabled }: IconButtonProps): ReactElement {
+  /** react-native-web has no prop for a browser's tooltip. */
+  function setTooltip(element: unknown): void {
+    if (Platform.OS === 'web' && element instanceof HTMLElement) element.title = label;
+  }
+
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} disabled={isDisabled} style={styles.button}>
+    <Touchable
+      ref={setTooltip}
+      aria-label={label}
+      onPress={() => onPress()}
+      disabled={isDisabled}
+      style={styles.button}
+    >
       <Icon name={icon} color={color} />
     </Touchable>
   );

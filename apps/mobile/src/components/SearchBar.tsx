@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { TextInput, View } from 'react-native';
+import { Keyboard, TextInput, View } from 'react-native';
 import { createStyles, useTheme } from '../theme';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -31,6 +31,7 @@ export function SearchBar({ label, placeholder = label, value, onChangeText, ref
         placeholderTextColor={colors.textMuted}
         value={value}
         onChangeText={onChangeText}
+        onKeyPress={({ nativeEvent }) => nativeEvent.key === 'Escape' && Keyboard.dismiss()}
         onFocus={() => setIsFocused(true)}
         onBlur={() => setIsFocused(false)}
         autoCapitalize="none"

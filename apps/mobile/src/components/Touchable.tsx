@@ -1,8 +1,9 @@
-import type { KeyboardEvent, ReactElement } from 'react';
-import { Platform, Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
+import type { KeyboardEvent, ReactElement, Ref } from 'react';
+import { Platform, Pressable, type PressableProps, type StyleProp, type View, type ViewStyle } from 'react-native';
 import { createStyles } from '../theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style'> {
+  ref?: Ref<View>;
   style?: StyleProp<ViewStyle>;
   /** `opacity` suits an element with its own background colour. */
   feedback?: 'background' | 'opacity';

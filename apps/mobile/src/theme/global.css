@@ -4,6 +4,10 @@ html {
   font-synthesis: none;
 }
 
+html:lang(ja) {
+  word-break: auto-phrase;
+}
+
 /* This amber has a contrast of 3 against the app bar and against the surfaces of both themes. */
 #root :focus-visible,
 [aria-modal] :focus-visible {

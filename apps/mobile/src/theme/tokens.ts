@@ -76,7 +76,8 @@ export const fonts = {
   regular: { fontFamily: `Inter_400Regular${FALLBACK_FONTS}`, fontWeight: '400' },
   medium: { fontFamily: `Inter_500Medium${FALLBACK_FONTS}`, fontWeight: '500' },
   semibold: { fontFamily: `Inter_600SemiBold${FALLBACK_FONTS}`, fontWeight: '600' },
-  bold: { fontFamily: `Inter_700Bold${FALLBACK_FONTS}`, fontWeight: '700' },
+  // expo-font registers a typeface for Android's normal style only, so a weight of 700 would select the system font.
+  bold: { fontFamily: `Inter_700Bold${FALLBACK_FONTS}`, fontWeight: '600' },
 } as const;
 
 export const typography = {
