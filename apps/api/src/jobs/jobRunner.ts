@@ -1,5 +1,5 @@
 import { setTimeout } from 'node:timers/promises';
-import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../lib/time';
+import { addMilliseconds, HOUR_MS, MINUTE_MS, SECOND_MS } from '../lib/time';
 import {
   deleteJob,
   enqueueJob,
@@ -26,7 +26,7 @@ const JOB_TIMEOUTS_MS: Record<QueueName, number> = {
   bulk: 12 * HOUR_MS,
 };
 
-type JobOutcome = 'completed' | 'exhausted';
+type JobOutcome = 'completed' | 'exhausted' | 'failed' | 'deferred';
 /** Wraps the execution of a job, whose lease is renewed meanwhile. */
 type JobSupervisor = (job: LeasedJob, execute: () => Promise<JobOutcome>) => Promise<JobOutcome>;
 
@@ -64,14 +64,14 @@ export async function runNextJob(
     );
   }, HEARTBEAT_INTERVAL_MS);
   const stopTimer = context.metrics.jobDuration.startTimer({ type: job.type });
-  try {
-    stopTimer({ outcome: await superviseJob(job, () => executeJob(context, handlers, job)) });
-  } catch (error) {
-    stopTimer({ outcome: 'failed' });
+  const outcome = await superviseJob(job, () => executeJob(context, handlers, job)).catch((error): JobOutcome => {
     reportError(context, error, 'Job failed', logProperties);
+    return 'failed';
+  });
+  clearInterval(heartbeat);
+  stopTimer({ outcome });
+  if (outcome === 'failed' || outcome === 'deferred') {
     await scheduleJobRetry(context, job, Math.min(2 ** (job.attemptCount - 1) * SECOND_MS, MAX_RETRY_DELAY_MS));
-  } finally {
-    clearInterval(heartbeat);
   }
   return true;
 }
@@ -85,21 +85,15 @@ export async function schedulePeriodicJobs(context: ServiceContext, handlers: Jo
 /** Consumes each queue that `handlers` name, one job at a time per queue. */
 export async function startJobRunner(context: ServiceContext, handlers: JobHandler[]): Promise<JobRunner> {
   await schedulePeriodicJobs(context, handlers);
-  const deadlines = new Map<QueueName, number>();
-  let previousCrashRetry: Promise<unknown> = Promise.resolve();
+  const runningJobs = new Map<QueueName, { crashCount: number; deadline: Date }>();
   let isStopping = false;
 
   async function consumeQueue(queue: QueueName): Promise<void> {
-    const superviseJob: JobSupervisor = (job, execute) => {
-      const executeWithDeadline = (): Promise<JobOutcome> => {
-        deadlines.set(queue, context.getNow().getTime() + JOB_TIMEOUTS_MS[queue]);
-        return execute().finally(() => deadlines.delete(queue));
-      };
-      if (job.crashCount === 0) return executeWithDeadline();
-      // A crash counts against every job in progress. Their retries take turns, so only its cause crashes again.
-      const outcome = previousCrashRetry.then(executeWithDeadline, executeWithDeadline);
-      previousCrashRetry = outcome;
-      return outcome;
+    const superviseJob: JobSupervisor = async ({ crashCount }, execute) => {
+      // A crash counts against every leased job. Their retries never overlap, so only its cause is counted again.
+      if (crashCount > 0 && [...runningJobs.values()].some((job) => job.crashCount > 0)) return 'deferred';
+      runningJobs.set(queue, { crashCount, deadline: addMilliseconds(context.getNow(), JOB_TIMEOUTS_MS[queue]) });
+      return execute().finally(() => runningJobs.delete(queue));
     };
     while (!isStopping) {
       try {
@@ -113,7 +107,7 @@ export async function startJobRunner(context: ServiceContext, handlers: JobHandl
 
   const consumers = [...new Set(handlers.map((handler) => handler.queue))].map(consumeQueue);
   return {
-    hasTimedOutJob: () => Math.min(...deadlines.values()) < context.getNow().getTime(),
+    hasTimedOutJob: () => [...runningJobs.values()].some(({ deadline }) => deadline < context.getNow()),
     async stop() {
       isStopping = true;
       await Promise.all(consumers);

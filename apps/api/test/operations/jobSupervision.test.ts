@@ -21,14 +21,18 @@ async function enqueueBlockingJobs(queues) {
   return { handlers, finishers };
 }
 
-test('jobs that were interrupted by one crash are retried one at a time', async () => {
+test('jobs that were interrupted by one crash are retried one at a time, and the waiting one holds no lease', async () => {
   const queues = ['recognition', 'bulk'];
   const { handlers, finishers } = await enqueueBlockingJobs(queues);
   for (const queue of queues) await leaseNextJob(context, queue, JOB_LEASE_MS);
   server.advanceClock(JOB_LEASE_MS);
   const runner = await startJobRunner(context, handlers);
-  const retriedJobs = context.db.selectFrom('jobs').select('id').where('crashCount', '=', 1);
-  await waitUntil(async () => finishers.length > 0 && (await retriedJobs.execute()).length === 2);
+  const waitingJob = context.db
+    .selectFrom('jobs')
+    .select('id')
+    .where('crashCount', '=', 1)
+    .where('leaseToken', 'is', null);
+  await waitUntil(() => finishers.length > 0 && waitingJob.executeTakeFirst());
   const startedCount = finishers.length;
   for (const index of [0, 1]) (await waitUntil(() => finishers[index]))();
   await runner.stop();
