@@ -5,6 +5,7 @@ import type { MediaStore } from '../adapters/mediaStore';
 import { createS3MediaStore, type S3Options } from '../adapters/s3MediaStore';
 import { VERIFIED_TLS, type ServiceSettings } from '../config';
 import { connectDatabase, type DatabaseConnection } from '../db/connection';
+import { hasErrorCode } from '../db/store';
 import { OperationalError } from '../lib/operationalError';
 
 interface ConnectionError extends NodeJS.ErrnoException {
@@ -22,7 +23,10 @@ function createConnectionError(settingNames: string, { message, code, $metadata 
 export async function openDatabase(databaseUrl: string): Promise<DatabaseConnection> {
   const database = connectDatabase(databaseUrl, { ssl: { ...VERIFIED_TLS, verifyIdentity: true } });
   await sql`SELECT 1`.execute(database.db).catch((error) => {
-    throw createConnectionError('DATABASE_URL', error);
+    if (!hasErrorCode(error, 'ER_DBACCESS_DENIED_ERROR')) throw createConnectionError('DATABASE_URL', error);
+    throw new OperationalError(
+      'DATABASE_URL: this account has no privileges on the database. Run the migrate command.',
+    );
   });
   return database;
 }
