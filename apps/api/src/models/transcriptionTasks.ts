@@ -19,7 +19,7 @@ export interface TaskContent {
   candidate: { index: number; text: string; isUnassigned: boolean; region?: FieldRegion };
   fragmentIndex: number;
   fragmentCount: number;
-  /** The text that precedes this fragment in the joined value. */
+  /** The white space that precedes this fragment in the joined value. */
   separator: string;
   /** For a generated crop, this is the known answer. */
   ocrText: string;

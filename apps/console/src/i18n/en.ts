@@ -34,7 +34,7 @@ export const en = {
   hints: {
     name: "Part of a name. Type only what you see, with its capitals and accents. Don't complete it.",
     number: 'Half of a number. Type only the digits you see, and a + if there is one.',
-    email: "Part of an e-mail address. Type only what you see. Don't add an @ or a dot.",
+    email: "Part of an e-mail address. Type only what you see, including any dot or @. Don't complete it.",
     website: "Type only what you see, even if it is part of an address. Don't add https://.",
     address: 'Type it as printed, with a comma for each line break.',
     text: 'Type it as printed, with its capitals and accents. Some words may be hidden.',

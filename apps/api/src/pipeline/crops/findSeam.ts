@@ -3,6 +3,19 @@ import { PAPER_LEVEL, type LineImage } from './lineImage';
 // Costs are relative to that of crossing one black pixel.
 const SIDESTEP_COST = 0.03;
 const OFF_CENTER_COST = 0.06;
+/** A column with no darker pixel is blank. */
+const MIN_BLANK_LEVEL = 170;
+
+/** Returns the widest run of blank columns from `from` to `to`, in card coordinates, or that range if it has none. */
+export function findWidestGap({ pixels, box }: LineImage, from: number, to: number): [from: number, to: number] {
+  let widestGap: [number, number] | undefined;
+  for (let start = Math.round(from), end = start; end <= to; end++) {
+    const levels = Array.from({ length: box.height }, (_level, y) => pixels[y * box.width + end - box.left] ?? 0);
+    if (Math.min(...levels) < MIN_BLANK_LEVEL) start = end + 1;
+    else if (!widestGap || end - start > widestGap[1] - widestGap[0]) widestGap = [start, end];
+  }
+  return widestGap ?? [from, to];
+}
 
 /**
  * Returns, for each row of `line`, the column of the path with the least ink between the character centres `from`

@@ -1,6 +1,6 @@
 import { foldCharacters, isValidFieldValue, normalizeFieldValue, type FieldKey } from '@deckle/shared';
 import { distance } from 'fastest-levenshtein';
-import { CJK_CLASS } from '../fields/text/scripts';
+import { CJK_CLASS, countMatches } from '../fields/text/scripts';
 import { createSegment, getSpans, type SourceCharacter } from '../fields/text/segments';
 import { UNREADABLE_CHARACTER } from '../ocr/recognition/alphabet';
 import type { RecognizedSide } from '../types';
@@ -8,11 +8,8 @@ import { CONTENT_CHARACTER } from './cutOffsets';
 import { listSpanCharacters } from './spans';
 import type { Fragment, FragmentText, Partition, PartitionRange, ReviewCandidate } from './types';
 
-const SEPARATOR = /[\s@._/,·・-]+/;
-/** White space is not printed, and an e-mail address has its at sign however OCR read it. */
-const CERTAIN_SEPARATOR = /[\s@]+/;
-/** Punctuation that OCR is less sure of stays in the preceding crop, for the operator to read. */
-const MIN_SEPARATOR_CONFIDENCE = 0.9;
+const TRAILING_MARK = /[@._/,·・-]$/;
+const PUNCTUATION = /\p{P}/gu;
 const URL_SCHEME = /^https?:\/\//i;
 const INSIGNIFICANT_SPACE = new RegExp(`(?<=[${CJK_CLASS}\\p{P}\\p{S}]) | (?=[${CJK_CLASS}\\p{P}\\p{S}])`, 'gu');
 
@@ -54,7 +51,10 @@ export function getPrintedText(text: string, characters: SourceCharacter[]): str
   return createSegment(characters).text.includes('//') ? text : text.replace(URL_SCHEME, '');
 }
 
-/** Cuts `candidate` wherever `partitions` changes. A fragment that cannot be located on `side` has no spans. */
+/**
+ * Cuts `text` wherever `partitions` changes. Punctuation at a cut stays in a fragment: masking it would also hide a
+ * character beside it that OCR missed. A fragment that cannot be located on `side` has no spans.
+ */
 export function cutFragments(
   side: RecognizedSide,
   { text, spans }: Pick<ReviewCandidate, 'text' | 'spans'>,
@@ -66,10 +66,7 @@ export function cutFragments(
 
   function findSeparator(gapStart: number, gapEnd: number): [start: number, end: number] {
     const gap = text.slice(gapStart, gapEnd);
-    const isCertain = sliceCharacters(gapStart, gapEnd).every(
-      ({ confidence }) => confidence >= MIN_SEPARATOR_CONFIDENCE,
-    );
-    const match = (isCertain ? SEPARATOR : CERTAIN_SEPARATOR).exec(gap);
+    const match = /\s+/.exec(gap);
     const start = gapStart + (match?.index ?? gap.search(/\p{Ps}*$/u));
     return [start, start + (match?.[0].length ?? 0)];
   }
@@ -89,16 +86,19 @@ export function cutFragments(
   });
 }
 
-/**
- * Restores the separators between `fragments`, also where an operator typed one, and returns the value of `fieldKey`,
- * or `undefined` if it breaks that field's rule.
- */
+/** Appends the punctuation mark that ends the fragment `ocrText` if `answerText` has left it out. */
+export function restoreTrailingMark(ocrText: string, answerText: string): string {
+  const isOmitted =
+    !TRAILING_MARK.test(answerText) && countMatches(answerText, PUNCTUATION) < countMatches(ocrText, PUNCTUATION);
+  return isOmitted ? answerText + (TRAILING_MARK.exec(ocrText)?.[0] ?? '') : answerText;
+}
+
+/** Returns the value of `fieldKey` that `fragments` spell, or `undefined` if it breaks that field's rule. */
 export function joinFragments(fieldKey: FieldKey, fragments: FragmentText[]): string | undefined {
   let joinedText = '';
   for (const { separator, text } of fragments) {
-    const mark = separator.trim();
-    if (mark && joinedText.endsWith(mark)) joinedText = joinedText.slice(0, -mark.length);
-    joinedText += separator + (text.startsWith(mark) ? text.slice(mark.length) : text);
+    const repeatsMark = TRAILING_MARK.test(joinedText) && text[0] === joinedText.at(-1);
+    joinedText += separator + (repeatsMark ? text.slice(1) : text);
   }
   const value = fieldKey === 'website' && !URL_SCHEME.test(joinedText) ? `https://${joinedText}` : joinedText;
   const isValid = isValidFieldValue(fieldKey, value) && !value.includes(UNREADABLE_CHARACTER);

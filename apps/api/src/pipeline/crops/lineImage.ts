@@ -58,7 +58,7 @@ function findQuantile(pixels: Iterable<number> & { length: number }, share: numb
 
 /** Returns the colour channel with the most contrast, inverted if the text is lighter than the paper. */
 function readBestChannel(image: RasterImage, box: Box, isVertical: boolean): Uint8ClampedArray {
-  const { pixels, dark, light } = [0, 1, 2]
+  const { pixels } = [0, 1, 2]
     .map((channel) => readChannel(image, box, isVertical, channel))
     .map((pixels) => ({ pixels, dark: findQuantile(pixels, 0.02), light: findQuantile(pixels, 0.98) }))
     .reduce((best, other) => (other.light - other.dark > best.light - best.dark ? other : best));
@@ -69,7 +69,7 @@ function readBestChannel(image: RasterImage, box: Box, isVertical: boolean): Uin
       sum + 2 * level - (pixels[index % box.width] ?? 0) - (pixels[lastRow + (index % box.width)] ?? 0),
     0,
   );
-  return inkSum > 0 && light > dark ? pixels.map((level) => 255 - level) : pixels;
+  return inkSum > 0 ? pixels.map((level) => 255 - level) : pixels;
 }
 
 /** Returns the paper's level in each column: a high quantile of the surrounding square, interpolated. */

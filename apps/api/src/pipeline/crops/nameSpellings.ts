@@ -1,8 +1,8 @@
 import { foldCharacters, splitPersonName } from '@deckle/shared';
 import { distance } from 'fastest-levenshtein';
 import { toRomaji } from 'wanakana';
-import { getLatinWords, hasCjk } from '../fields/text/scripts';
-import { findTerms, hasTerm, tagText } from '../fields/vocabulary/terms';
+import { hasCjk } from '../fields/text/scripts';
+import { findTerms, tagText } from '../fields/vocabulary/terms';
 import { findNameCut } from './cutOffsets';
 import type { Partition, PartitionRange } from './types';
 
@@ -55,12 +55,6 @@ export function inferSpellings(text: string, spellings: NameSpelling[]): NameSpe
   const [knownPartition, ...otherPartitions] = partitions.filter((partition) => partition !== undefined);
   if (words.length !== 2 || !knownPartition || otherPartitions.length > 0) return [];
   return words.flatMap((word, index) => listPartSpellings(word, partitions[index] ?? (knownPartition === 1 ? 2 : 1)));
-}
-
-/** For a name whose reading is unknown: returns the one word of `mailbox` that is a common family name, if any. */
-export function guessFamilyNameSpelling(mailbox: string): NameSpelling[] {
-  const familyNames = getLatinWords(mailbox).filter((word) => hasTerm(tagText(word), 'familyNames'));
-  return familyNames.length === 1 ? familyNames.map((text) => ({ text, partition: 1 })) : [];
 }
 
 /** `words` is text with spaces, where a spelling must be a whole word. `compound` is a local part or a domain. */

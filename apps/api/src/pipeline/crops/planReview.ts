@@ -2,13 +2,7 @@ import { PHONE_FIELD_KEYS, type FieldKey } from '@deckle/shared';
 import { getLatinWords } from '../fields/text/scripts';
 import type { FieldAssignment, RecognizedSide } from '../types';
 import { cutFragments, getPrintedText } from './fragments';
-import {
-  findSpelledRanges,
-  guessFamilyNameSpelling,
-  inferSpellings,
-  listNameSpellings,
-  type NameSpelling,
-} from './nameSpellings';
+import { findSpelledRanges, inferSpellings, listNameSpellings, type NameSpelling } from './nameSpellings';
 import { assignPartitions, getMailbox } from './partitions';
 import { listSpanCharacters } from './spans';
 import type { Partition, ReviewCandidate } from './types';
@@ -50,8 +44,6 @@ function collectSpellings(card: FieldAssignment): NameSpelling[] {
   }
   if (!hasNonLatinName(card)) return spellings;
   const mailboxes = listTexts(card, 'email').map(getMailbox);
-  const hasFamilyNameReading = spellings.some(({ text, partition }) => partition === 1 && /^[a-z]+$/.test(text));
-  if (!hasFamilyNameReading) spellings.push(...mailboxes.flatMap(guessFamilyNameSpelling));
   const romanizedTexts = [...mailboxes, ...card.unassigned.map(({ text }) => text)];
   return [...spellings, ...romanizedTexts.flatMap((text) => inferSpellings(text, spellings))];
 }

@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import type { Box, DigitizedSide, OcrCharacter, OcrLine, TextSpan } from '../types';
-import { findSeam } from './findSeam';
+import { findSeam, findWidestGap } from './findSeam';
 import { extractLineImage, orientBox, PAPER_LEVEL, type LineImage } from './lineImage';
 import { uniteBoxes } from './spans';
 
@@ -30,9 +30,11 @@ function cutOutSpan({ image, lines }: SideImage, { lineIndex, startIndex, endInd
   const findBoundary = (index: number, edgeColumn: number): number[] => {
     const before = line.characters.slice(0, index).findLast(isPrinted);
     const after = line.characters.slice(index).find(isPrinted);
-    return before && after
-      ? findSeam(lineImage, before.center, after.center)
-      : Array(lineImage.box.height).fill(edgeColumn);
+    if (!before || !after) return Array<number>(lineImage.box.height).fill(edgeColumn);
+    const isWordBreak = line.characters.indexOf(after) > line.characters.indexOf(before) + 1;
+    const centers = [before.center, after.center] as const;
+    const [from, to] = isWordBreak ? findWidestGap(lineImage, ...centers) : centers;
+    return findSeam(lineImage, from, to);
   };
   return {
     line,

@@ -14,7 +14,7 @@ export interface PartitionRange {
 
 export interface FragmentText {
   text: string;
-  /** The text between the previous fragment and this one. No crop shows it. */
+  /** The white space between the previous fragment and this one. */
   separator: string;
 }
 

@@ -7,7 +7,7 @@ import { findCard } from '../../models/cards';
 import { lockStaffMember } from '../../models/staff';
 import { revokeAssignment } from '../../models/taskQueue';
 import { findTask, updateTask, type TranscriptionTask } from '../../models/transcriptionTasks';
-import { joinFragments } from '../../pipeline/crops/fragments';
+import { joinFragments, restoreTrailingMark } from '../../pipeline/crops/fragments';
 import { IDENTIFYING_FIELD_KEYS } from '../../pipeline/crops/planReview';
 import type { ServiceContext } from '../context';
 import { applyAnswer, type Answer } from './agreement';
@@ -27,11 +27,13 @@ function validateAnswer(task: TranscriptionTask, { body, language }: AnswerReque
   if (body.isUnreadable) return { type: 'unreadable' };
   if (body.isFalsePositive) return { type: 'falsePositive' };
   const { fieldKey = task.fieldKey } = body;
-  const text = normalizeAnswerText(fieldKey, body.text ?? '');
+  const { ocrText, fragmentIndex, fragmentCount } = task.content;
+  const typedText = normalizeAnswerText(fieldKey, body.text ?? '');
   // A message about a joined value would tell the operator something of the other fragments.
-  const isInvalidValue = task.content.fragmentCount === 1 && !joinFragments(fieldKey, [{ text, separator: '' }]);
-  const error = findAnswerError(fieldKey, text) ?? (isInvalidValue ? reviewErrors.answer_incomplete : undefined);
+  const isInvalidValue = fragmentCount === 1 && !joinFragments(fieldKey, [{ text: typedText, separator: '' }]);
+  const error = findAnswerError(fieldKey, typedText) ?? (isInvalidValue ? reviewErrors.answer_incomplete : undefined);
   if (error) throw new ApiError(error, { fieldErrors: { text: error[language] } });
+  const text = fragmentIndex < fragmentCount - 1 ? restoreTrailingMark(ocrText, typedText) : typedText;
   return fieldKey === task.fieldKey ? { type: 'text', text } : { type: 'wrongField', text, fieldKey };
 }
 

@@ -4,6 +4,7 @@ import { NO_LEASE, type TranscriptionTask } from '../../models/transcriptionTask
 import { isSameReading } from '../../pipeline/crops/fragments';
 import { generateKnownText } from '../../pipeline/crops/known/generateKnownText';
 import { renderKnownCrop } from '../../pipeline/crops/known/renderKnownCrop';
+import { IDENTIFYING_FIELD_KEYS } from '../../pipeline/crops/planReview';
 import type { ServiceContext } from '../context';
 import type { Answer } from './agreement';
 import { stageCrop } from './taskCreation';
@@ -31,7 +32,7 @@ export async function stageKnownAnswerTask(
     content: {
       candidate: { index: 0, text, isUnassigned: false },
       fragmentIndex: 0,
-      fragmentCount: fieldKey === 'email' ? 3 : 1,
+      fragmentCount: IDENTIFYING_FIELD_KEYS.includes(fieldKey) ? 2 : 1,
       separator: '',
       ocrText: text,
       operatorTexts: [],
