@@ -12,6 +12,7 @@ export interface Column {
   group: string;
 }
 
+const MAX_HEADER_LENGTH = 200;
 const NAME_ROLES: ColumnRole[] = ['fullName', 'familyName', 'givenName', 'company'];
 /** Google Contacts' repeated columns. */
 const NUMBERED_HEADER = /^((email|phone|website|address|customfield)\d+)(\D+)$/;
@@ -20,7 +21,7 @@ const ADDRESS_HEADER = /^(?:business|work|mailing|(home|other))(.+)$/;
 export const ADDRESS_ROLES: ColumnRole[] = ['address', 'street', 'city', 'region', 'postalCode', 'country'];
 
 function normalizeHeader(header: string): string {
-  return foldCharacters(header).replace(/[^\p{L}\p{N}〒]/gu, '');
+  return foldCharacters(header.slice(0, MAX_HEADER_LENGTH)).replace(/[^\p{L}\p{N}〒]/gu, '');
 }
 
 /** Where several columns have one role, the header listed first in the vocabulary fills the field. */
@@ -55,7 +56,7 @@ export function classifyColumns(headerCells: string[]): Column[] {
   const hasJobTitle = headerCells.some((header) => /^(?:jobtitle|position)$/.test(normalizeHeader(header)));
   return headerCells
     .map((cell, index) => {
-      const column = { index, header: normalizeLineText(cell), ...classifyHeader(cell) };
+      const column = { index, header: normalizeLineText(cell.slice(0, MAX_HEADER_LENGTH)), ...classifyHeader(cell) };
       return hasJobTitle && normalizeHeader(cell) === 'title' ? { ...column, role: 'unknown' as const } : column;
     })
     .sort((first, second) => first.rank - second.rank);

@@ -1,4 +1,13 @@
-import { FIELD_SCHEMAS, normalizeMultilineText, type CardFields, type FieldKey } from '@deckle/shared';
+import {
+  FIELD_SCHEMAS,
+  MAX_FIELD_LENGTH,
+  normalizeMultilineText,
+  type CardFields,
+  type FieldKey,
+} from '@deckle/shared';
+
+/** The most text that one row or vCard may hold, photos aside. */
+export const MAX_ROW_LENGTH = 250_000;
 
 /** One value of a contact as its source gives it, before validation. */
 export interface ContactValue {
@@ -19,7 +28,7 @@ export interface ParsedContact {
 
 /** Why a row or a vCard yields no contact. */
 export type RowFault =
-  'nameMissing' | 'unclosedQuote' | 'extraCells' | 'tooLong' | 'headerMissing' | 'truncated' | 'undecodable';
+  'nameMissing' | 'total' | 'unclosedQuote' | 'extraCells' | 'tooLong' | 'headerMissing' | 'truncated' | 'undecodable';
 
 /** One spreadsheet row or one vCard. `row` counts from 1. */
 export type ContactRow = { row: number; sheetName?: string } & ({ contact: ParsedContact } | { fault: RowFault });
@@ -78,7 +87,7 @@ export function assembleContact(values: ContactValue[]): ParsedContact {
     if (target === 'note') notes.push(normalizeMultilineText(text));
     else if (target === 'unassigned') addUnassignedText(contact, text, label);
     else {
-      const separator = VALUE_SYNTAXES[target]?.separator;
+      const separator = text.length <= MAX_FIELD_LENGTH && VALUE_SYNTAXES[target]?.separator;
       for (const part of separator ? text.split(separator) : [text]) addFieldValue(contact, target, part.trim(), label);
     }
   }

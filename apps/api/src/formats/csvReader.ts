@@ -2,14 +2,15 @@ import { exchangeErrors } from '@deckle/shared';
 import { CsvError, parse, type Options } from 'csv-parse/sync';
 import { ApiError } from '../lib/apiError';
 import { forEachTimeSliced } from '../lib/timeSlicing';
+import { MAX_ROW_LENGTH } from './contact';
 import { removeFormulaGuard } from './formulaGuard';
-import { addTableRow, assertRowLimit, findHeaderRow, MAX_ROW_LENGTH, type Table, type TableRow } from './table';
+import { addTableRow, assertRowLimit, findHeaderRow, type Table, type TableRow } from './table';
 
 const DELIMITERS = [',', ';', '\t', '|'];
 const BATCH_ROWS = 100;
 const SAMPLE_BYTES = 64 * 1024;
-/** A spreadsheet's own limit. It bounds the work on a file of empty rows. */
-const MAX_ROW_NUMBER = 2 ** 20;
+/** A spreadsheet's own row limit. A file with more lines is refused before it is parsed. */
+const MAX_LINE_COUNT = 2 ** 20;
 
 interface CsvRecord {
   cells: string[];
@@ -58,7 +59,6 @@ function* parseRows(bytes: Buffer, delimiter: string): Generator<TableRow> {
     const lastRecord = records.at(-1);
     const endOffset = lastRecord ? offset + lastRecord.endOffset : bytes.indexOf('\n', offset) + 1;
     if (!lastRecord) yield { row: ++row, ...parseMalformedLine(bytes.subarray(offset, endOffset), delimiter) };
-    if (row > MAX_ROW_NUMBER) throw new ApiError(exchangeErrors.import_too_many_rows);
     offset = endOffset;
   }
 }
@@ -73,7 +73,9 @@ function detectDelimiter(bytes: Buffer): string {
 }
 
 export async function readCsvTable(text: string): Promise<Table> {
-  const bytes = Buffer.from(`${text.trimEnd().replace(/\r{1,2}\n|\r/g, '\n')}\n`);
+  const lines = text.trimEnd().split(/\r{0,2}\n|\r/, MAX_LINE_COUNT + 1);
+  if (lines.length > MAX_LINE_COUNT) throw new ApiError(exchangeErrors.import_too_many_rows);
+  const bytes = Buffer.from(`${lines.join('\n')}\n`);
   const table: Table = { rows: [], isDelimited: true };
   await forEachTimeSliced(parseRows(bytes, detectDelimiter(bytes)), (row) =>
     addTableRow(table, { ...row, cells: row.cells.map(removeFormulaGuard) }),

@@ -1,7 +1,7 @@
 import { exchangeErrors, MAX_IMPORT_ROWS } from '@deckle/shared';
 import { ApiError } from '../lib/apiError';
 import { classifyColumns, scoreHeaderRow } from './columns';
-import type { ContactRow, RowFault } from './contact';
+import { MAX_ROW_LENGTH, type ContactRow, type RowFault } from './contact';
 import { readRowContact } from './rowContact';
 
 /** The header is looked for among this many leading non-empty rows. */
@@ -9,7 +9,8 @@ const HEADER_SEARCH_ROWS = 20;
 /** Bounds a table while it is read, before its title and header rows are known. */
 const MAX_TABLE_ROWS = MAX_IMPORT_ROWS + HEADER_SEARCH_ROWS;
 export const MAX_COLUMNS = 512;
-export const MAX_ROW_LENGTH = 2 ** 20;
+/** The last row of a sheet, joined with spaces, when it only adds up the others. */
+const TOTAL_ROW = /^ *(?:(?:grand )?total|合計|総計)[\d .,:]*$/i;
 
 /** A non-empty row. `row` counts from 1 and includes empty rows, as a spreadsheet's row numbers do. */
 export interface TableRow {
@@ -53,6 +54,7 @@ export function* readTableContacts({ rows, sheetName, isDelimited }: Table): Gen
   for (const { row, cells, fault } of rows.slice(header.index + 1)) {
     if (fault) yield { row, sheetName, fault };
     else if (isDelimited && cells.slice(columns.length).some(Boolean)) yield { row, fault: 'extraCells' };
+    else if (row === rows.at(-1)?.row && TOTAL_ROW.test(cells.join(' '))) yield { row, sheetName, fault: 'total' };
     else if (cells.some((cell, index) => cell !== headerCells[index])) {
       yield { row, sheetName, contact: readRowContact(columns, cells) };
     }

@@ -1,3 +1,4 @@
+import { MAX_ROW_LENGTH } from './contact';
 import { decodeText } from './decoding';
 
 /** One content line of a vCard 2.1, 3.0 or 4.0, unfolded and decoded. */
@@ -11,6 +12,10 @@ export interface VCardProperty {
   components: string[];
 }
 
+export class OversizedVCardError extends Error {}
+
+/** Enough for a photo of 8 MB. */
+const MAX_LINE_COUNT = 150_000;
 const PROPERTY_HEAD = /^(?:([\w-]+)\.)?([\w-]+)((?:;(?:"[^"]{0,500}"|[^":]){0,500})?):/;
 const PARAMETER = /;(?:([\w-]+)=)?((?:"[^"]*"|[^";])*)/g;
 const QUOTED_PRINTABLE_HEAD = /^[^:]*QUOTED-PRINTABLE/i;
@@ -19,7 +24,9 @@ const BINARY_PROPERTY = /^(?:[\w-]+\.)?(?:PHOTO|LOGO|KEY)[;:]|^[^:]*(?:BASE64|EN
 /** Groups the physical lines of `vCardText` by property, and joins each group that is text. */
 function unfoldLines(vCardText: string, isVersion21: boolean): string[] {
   const groups: { parts: string[]; isQuotedPrintable: boolean }[] = [];
-  for (const line of vCardText.split(/\r*\n|\r/)) {
+  const lines = vCardText.split(/\r{0,2}\n|\r/, MAX_LINE_COUNT + 1);
+  if (lines.length > MAX_LINE_COUNT) throw new OversizedVCardError(`The vCard exceeds ${MAX_LINE_COUNT} lines`);
+  for (const line of lines) {
     const group = groups.at(-1);
     if (group?.isQuotedPrintable && group.parts.at(-1)?.trimEnd().endsWith('=')) group.parts.push('\n', line);
     // Version 2.1 folds before existing white space; later versions insert it.
@@ -62,7 +69,10 @@ function splitComponents(value: string, isVersion21: boolean): string[] {
  */
 export function parseVCardProperties(vCardText: string, defaultCharset: string): VCardProperty[] {
   const isVersion21 = /^VERSION: ?2\.1/im.test(vCardText);
-  return unfoldLines(vCardText, isVersion21).map((line) => {
+  const lines = unfoldLines(vCardText, isVersion21);
+  const textLength = lines.reduce((sum, line) => sum + line.length, 0);
+  if (textLength > MAX_ROW_LENGTH) throw new OversizedVCardError(`The vCard exceeds ${MAX_ROW_LENGTH} characters`);
+  return lines.map((line) => {
     const [head = '', group = '', name = '', parameterText = ''] = PROPERTY_HEAD.exec(line) ?? [];
     const parameters = parseParameters(parameterText);
     const rawValue = line.slice(head.length);

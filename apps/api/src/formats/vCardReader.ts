@@ -1,13 +1,11 @@
 import type { CardFields } from '@deckle/shared';
 import type { ContactRow } from './contact';
 import { readVCardContact } from './vCardContact';
-import { parseVCardProperties } from './vCardProperties';
+import { OversizedVCardError, parseVCardProperties } from './vCardProperties';
 
 /** Matches BEGIN:VCARD on its own line, or where concatenated files left it after END:VCARD or a byte order mark. */
 const VCARD_START = /(?<=^(?:END:VCARD)?\uFEFF?)BEGIN:VCARD[ \t]*$/im;
 const VCARD_END = /^END:VCARD/im;
-const MAX_PROPERTY_COUNT = 2000;
-const PROPERTY_START = /[\r\n][\w.-]+[;:]/;
 
 export function isVCardText(text: string): boolean {
   return /^\s*BEGIN:VCARD/i.test(text);
@@ -25,12 +23,10 @@ export function splitVCards(text: string, limit: number): string[] {
 export function readVCard(vCardText: string, row: number, charset: string): ContactRow {
   const endIndex = vCardText.search(VCARD_END);
   if (endIndex < 0) return { row, fault: 'truncated' };
-  if (vCardText.split(PROPERTY_START, MAX_PROPERTY_COUNT).length === MAX_PROPERTY_COUNT)
-    return { row, fault: 'tooLong' };
   try {
     return { row, contact: readVCardContact(parseVCardProperties(vCardText.slice(0, endIndex), charset)) };
-  } catch {
-    return { row, fault: 'undecodable' };
+  } catch (error) {
+    return { row, fault: error instanceof OversizedVCardError ? 'tooLong' : 'undecodable' };
   }
 }
 

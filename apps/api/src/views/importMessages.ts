@@ -3,6 +3,7 @@ import type { RowFault } from '../formats/contact';
 
 const FAULT_REASONS: Record<RowFault, LocalizedText> = {
   nameMissing: { en: 'it has neither a name nor a company.', ja: '氏名も会社名もありません。' },
+  total: { en: 'it is a total, not a contact.', ja: '連絡先ではなく合計の行です。' },
   unclosedQuote: { en: 'a quotation mark (") is not closed.', ja: '引用符（"）が閉じられていません。' },
   extraCells: {
     en: 'it has more cells than the header. Put a value that contains the separator in quotation marks.',

@@ -41,6 +41,15 @@ describe('CSV import', () => {
     ]);
   });
 
+  it('reports an oversized row and a closing total', async () => {
+    const text = `Name,Visits\n${'a'.repeat(300_000)}\nAnn,2\nTotal,2`;
+    assert.deepEqual(await summarizeRows(text), [
+      [2, 'tooLong'],
+      [3, 'Ann'],
+      [4, 'total'],
+    ]);
+  });
+
   it('keeps what has no field', async () => {
     const [contact] = await readContacts(
       'Title,Name,Job Title,Home Phone,Phone,E-mail,Website,Booth,Gender\n' +

@@ -61,6 +61,15 @@ describe('vCard import', () => {
     ]);
   });
 
+  it('limits the text of a vCard but not its photo', async () => {
+    const value = 'A'.repeat(300_000);
+    const text = wrapVCard('3.0', 'FN:Ann', `PHOTO;ENCODING=b:${value}`) + wrapVCard('3.0', 'FN:Bo', `NOTE:${value}`);
+    assert.deepEqual(await summarizeRows(text), [
+      [1, 'Ann'],
+      [2, 'tooLong'],
+    ]);
+  });
+
   it('refuses more than 100,000 vCards', async () => {
     await assert.rejects(readRows(wrapVCard('3.0', 'FN:A').repeat(100_001)), /import_too_many_rows/);
   });

@@ -2,17 +2,15 @@ import { hasNameOrCompany, MAX_REPORTED_IMPORT_ERRORS, type ImportResult, type L
 import type { RateLimit } from '../../adapters/rateLimiter';
 import type { ContactRow, ParsedContact } from '../../formats/contact';
 import { readContactFile } from '../../formats/contactFile';
-import { MAX_ROW_LENGTH } from '../../formats/table';
 import { MINUTE_MS } from '../../lib/time';
+import { recordAuditEvent } from '../../models/auditEvents';
 import { describeInvalidFields, describeRowFault } from '../../views/importMessages';
 import { resolveBookId } from '../cards/cardAccess';
 import type { ServiceContext } from '../context';
 import { ImportWriter } from './importWriter';
-import { recordAuditEvent } from '../../models/auditEvents';
 
 /** Rows are converted and encrypted on the event loop, which other requests get back after each batch. */
 const BATCH_ROWS = 250;
-const MAX_UNASSIGNED_LENGTH = 100_000;
 const IMPORTS_PER_USER: RateLimit = { name: 'import', maxCount: 120, windowMs: 10 * MINUTE_MS };
 
 interface ImportRequest {
@@ -25,10 +23,7 @@ interface ImportRequest {
 /** Returns the contact to import, if any, and the message to report, if any. */
 function checkRow(row: ContactRow, language: Language): { contact?: ParsedContact; message?: string } {
   if ('fault' in row) return { message: describeRowFault(row.fault, language) };
-  const { fields, unassignedText, note, invalidFieldKeys } = row.contact;
-  if (unassignedText.join('').length > MAX_UNASSIGNED_LENGTH || note.length > MAX_ROW_LENGTH) {
-    return { message: describeRowFault('tooLong', language) };
-  }
+  const { fields, invalidFieldKeys } = row.contact;
   if (!hasNameOrCompany(fields)) {
     const isNameTooLong = invalidFieldKeys.includes('fullName') || invalidFieldKeys.includes('company');
     return { message: describeRowFault(isNameTooLong ? 'tooLong' : 'nameMissing', language) };
