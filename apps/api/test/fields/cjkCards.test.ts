@@ -58,7 +58,7 @@ test('joins a name whose characters were detected one by one', () => {
   const characters = [...'森健一'].map((text, index) => ({ text, size: 56, left: 200 + 140 * index, top: 250 }));
   const { fullName } = assignCard([COMPANY, ...characters, '', 'TEL 03-1234-5678']).fields;
 
-  assert.equal(fullName?.value.replaceAll(' ', ''), '森健一');
+  assert.equal(fullName?.value, '森 健一');
   assert.deepEqual(
     fullName?.spans.map(({ lineIndex }) => lineIndex),
     [1, 2, 3],

@@ -30,6 +30,18 @@ const CASES: [description: string, lines: string[], expected: CardFields][] = [
     ['FAX', '415-555-0102', 'PHONE', '415-555-0100'],
     { phone: '415-555-0100', fax: '415-555-0102' },
   ],
+  [
+    'a label that a column gap separates from its number',
+    ['TEL 03-1234-5678 FAX        03-1234-5679'],
+    { phone: '03-1234-5678', fax: '03-1234-5679' },
+  ],
+  ['a label that touches an e-mail address', ['E-mail.jane@wexley.com'], { email: 'jane@wexley.com' }],
+  ['spaces after the dots of monospaced type', ['s. ito@sample. co. jp'], { email: 's.ito@sample.co.jp' }],
+  [
+    'no website in an abbreviation',
+    ['Avda.de la Paz, 13, 29018 Málaga'],
+    { address: 'Avda.de la Paz, 13, 29018 Málaga' },
+  ],
   ['a shared phone and fax line', ['Tel/Fax: 020 7946 0018'], { phone: '020 7946 0018', fax: '020 7946 0018' }],
   ['a qualified fax label', ['Office Fax: 020 7946 0018'], { fax: '020 7946 0018' }],
   ['a misread fax label', ['EAX 020 7946 0018'], { fax: '020 7946 0018' }],

@@ -21,10 +21,11 @@ export interface FieldDraft extends AssignedText {
 export type AssignedTexts = Partial<Record<FieldKey, AssignedText>>;
 export type FieldDrafts = Partial<Record<FieldKey, FieldDraft>>;
 
-/** Text that may be a field for which no value was found. */
+/** A field without a value that the card probably has. */
 export interface Suspect {
   fieldKey: FieldKey;
-  segment: Segment;
+  /** The text that may be the field, if any was detected. */
+  segment?: Segment;
 }
 
 export interface SideDraft {

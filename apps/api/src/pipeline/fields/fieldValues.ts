@@ -4,20 +4,31 @@ import { parse as parseHostname } from 'tldts';
 import { formatEmailAddress, formatUrl } from './contacts/internetAddresses';
 import { formatPhoneNumber } from './contacts/phoneNumbers';
 import type { CardLocale } from './locale';
+import { formatName } from './personNames';
 import { CJK_CLASS } from './text/scripts';
 
 const SPACE_BESIDE_CJK = new RegExp(` (?=[${CJK_CLASS}])|(?<=[${CJK_CLASS}]) `, 'gu');
 
-export function isPhoneField(fieldKey: FieldKey): boolean {
+const FORMATTERS: Partial<Record<FieldKey, (text: string) => string>> = {
+  fullName: formatName,
+  nameReading: formatName,
+  phone: formatPhoneNumber,
+  mobile: formatPhoneNumber,
+  fax: formatPhoneNumber,
+  email: formatEmailAddress,
+  website: formatUrl,
+  // Old-style figures make a zero look like a small o.
+  address: (text) => text.replace(/\b\d[\doO]{3,}\b/g, (number) => number.replace(/o/gi, '0')),
+};
+
+function isPhoneField(fieldKey: FieldKey): boolean {
   return PHONE_FIELD_KEYS.some((key) => key === fieldKey);
 }
 
 /** Returns the stored form of the printed `text`. It may be invalid. */
 export function formatValue(fieldKey: FieldKey, text: string): string {
-  const format = isPhoneField(fieldKey)
-    ? formatPhoneNumber
-    : { email: formatEmailAddress, website: formatUrl }[String(fieldKey)];
-  return normalizeFieldValue(fieldKey, format ? format(text.trim()) : text.replaceAll('\t', ' '));
+  const spacedText = text.replaceAll('\t', ' ').trim();
+  return normalizeFieldValue(fieldKey, FORMATTERS[fieldKey]?.(spacedText) ?? spacedText);
 }
 
 /** Stricter than `isValidFieldValue`: a number must be in a numbering plan, and a domain under a public suffix. */

@@ -23,12 +23,18 @@ const CHINESE_MARKER =
 const MIN_CJK_CHARACTER_COUNT = 4;
 const MIN_OTHER_WORD_COUNT = 2;
 
-/** Address formats that identify a country. */
+/** Postal codes, words and number formats that identify a country. */
 const COUNTRY_PATTERNS: [CountryCode, RegExp][] = [
   ['AU', /\b(?:NSW|VIC|QLD|WA|SA|TAS|ACT|NT),? \d{4}\b/],
   ['US', /\b[A-Z]{2},? \d{5}(?!-\d{3}\b)\b/],
   ['GB', /\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b/],
+  ['PT', /\b\d{4}-\d{3} \p{L}/u],
   ['BR', /\b\d{5}-\d{3}\b|\(\d\d\) ?\d{4,5}-\d{4}|\b(?:Rua|Fone|CEP)\b/i],
+  ['CA', /\b[A-Z]\d[A-Z] \d[A-Z]\d\b/],
+  ['DE', /stra(?:ß|ss)e\b|\bGmbH\b/i],
+  ['FR', /\b0[1-9](?:[ .]\d\d){4}\b/],
+  ['ES', /\b(?:Calle|Avda|Tfno|C\/|S\.L\.)/],
+  ['IN', /\b(?:Pvt|Nagar|India)\b/i],
 ];
 
 function detectLanguage(text: string): CardLocale['language'] {

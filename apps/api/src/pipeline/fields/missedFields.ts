@@ -1,13 +1,12 @@
 import type { FieldKey } from '@deckle/shared';
 import { UNREADABLE_CHARACTER } from '../ocr/recognition/alphabet';
-import { findLabelBefore } from './contacts/labels';
 import type { FieldDrafts, Suspect } from './drafts';
-import { measureAddressEvidence } from './scoring/addressModel';
+import { hasStreet, measureAddressEvidence } from './scoring/addressModel';
 import { isNotice, measureProse, type SideContext } from './scoring/features';
 import { getDistance, getExtent, type Extent } from './text/geometry';
 import { countMatches } from './text/scripts';
 import { measureIllegibility, type Segment } from './text/segments';
-import { startsWithTerm, tagText, type TaggedText } from './vocabulary/terms';
+import { hasTerm, startsWithTerm, tagText, type TaggedText } from './vocabulary/terms';
 
 interface Leftover extends TaggedText {
   segment: Segment;
@@ -17,6 +16,7 @@ interface Leftover extends TaggedText {
 }
 
 const MIN_ILLEGIBLE_SHARE = 0.2;
+const MAX_NAME_WORD_COUNT = 4;
 const MIN_TEXT_ASPECT_RATIO = 2.5;
 
 function describeLeftover(segment: Segment): Leftover {
@@ -34,18 +34,35 @@ function isProminent(leftover: Leftover, { medianTextSize }: SideContext): boole
   const isNameLike =
     /\p{L}{3}|\p{Lo}\s?\p{Lo}/u.test(leftover.text) &&
     !/\d{3}/.test(leftover.text) &&
+    leftover.text.split(' ').length <= MAX_NAME_WORD_COUNT &&
     measureProse(leftover) < 1 &&
     !isNotice(leftover);
   const isUnreadable = leftover.isIllegible || leftover.text.includes(UNREADABLE_CHARACTER);
   return (isNameLike || isUnreadable) && leftover.extent.textSize >= 0.95 * medianTextSize;
 }
 
+function isLabeledAddress(leftover: Leftover, label: 'email' | 'website'): boolean {
+  return startsWithTerm(leftover, label) && /\w\w\.\w/.test(leftover.text);
+}
+
 function isNumberLike(leftover: Leftover, label: 'phone' | 'mobile'): boolean {
-  const textBeforeDigits = leftover.text.replace(/[\d+(].*/, '');
   const digitCount = countMatches(leftover.text, /[\d〇一二三四五六七八九]/g);
-  if (findLabelBefore(textBeforeDigits, ['fax'])) return false;
-  if (findLabelBefore(textBeforeDigits, [label])) return digitCount >= 3;
+  if (hasTerm(leftover, 'fax')) return false;
+  if (startsWithTerm(leftover, label)) return digitCount >= 3 && !hasStreet(leftover);
   return label === 'phone' && digitCount >= 7 && digitCount > leftover.text.length / 2 && !isNotice(leftover);
+}
+
+/** Returns the empty fields that other fields imply, such as the company whose logo was not detected as text. */
+function listImpliedFields(
+  { fullName, company, title, department, phone, mobile, fax }: FieldDrafts,
+  { domainNames }: SideContext,
+): Suspect[] {
+  const conditions: [FieldKey, unknown][] = [
+    ['fullName', !fullName && title],
+    ['company', !company && (department ?? domainNames.length > 0)],
+    ['phone', !phone && !mobile && fax],
+  ];
+  return conditions.filter(([, isImplied]) => isImplied).map(([fieldKey]) => ({ fieldKey }));
 }
 
 /** Returns the unassigned text that resembles a field without a value, largest first. */
@@ -55,19 +72,17 @@ export function findMissedFields(segments: Segment[], drafts: FieldDrafts, conte
     [
       'email',
       (leftover) =>
-        /\S ?@|[^/w]\.\S+\.(?:com?|net|org)\b/.test(leftover.text) ||
-        (startsWithTerm(leftover, 'email') && /\w\.\w/.test(leftover.text)),
+        /\w@|@\S+\.\w|[^/w]\.\S+\.(?:com?|net|org)\b/.test(leftover.text) || isLabeledAddress(leftover, 'email'),
     ],
     [
       'website',
       (leftover) =>
         !leftover.text.includes('@') &&
-        (/ww|htt|:\/\/|\w\.(?:com?|net|org)\b(?!\/)/i.test(leftover.text) ||
-          (startsWithTerm(leftover, 'website') && /\w\.\w/.test(leftover.text))),
+        (/ww|htt|:\/\/|\w\.(?:com?|net|org)\b(?!\/)/i.test(leftover.text) || isLabeledAddress(leftover, 'website')),
     ],
     ['mobile', (leftover) => isNumberLike(leftover, 'mobile')],
     ['phone', (leftover) => isNumberLike(leftover, 'phone')],
-    ['fullName', (leftover) => isProminent(leftover, context)],
+    ['fullName', (leftover) => isProminent(leftover, context) && !hasTerm(leftover, 'businessWords', 'sloganWords')],
     ['company', (leftover) => isProminent(leftover, context)],
     [
       'title',
@@ -82,7 +97,8 @@ export function findMissedFields(segments: Segment[], drafts: FieldDrafts, conte
 
     .map(describeLeftover)
     .sort((first, second) => second.extent.textSize - first.extent.textSize);
-  return tests
+  const suspects = tests
     .filter(([fieldKey]) => !drafts[fieldKey])
     .flatMap(([fieldKey, isSuspect]) => leftovers.filter(isSuspect).map(({ segment }) => ({ fieldKey, segment })));
+  return [...suspects, ...listImpliedFields(drafts, context)];
 }

@@ -1,5 +1,6 @@
 import { toRomaji } from 'wanakana';
-import { findTerms, getCoverage, tagText } from './vocabulary/terms';
+import { hasCjk } from './text/scripts';
+import { findTerms, getCoverage, tagText, type Term } from './vocabulary/terms';
 
 export const KANA_ONLY = /^[\p{Script=Hiragana}\p{Script=Katakana}ー・\s]+$/u;
 
@@ -17,8 +18,22 @@ export function getNameWords(text: string): string[] {
   return words;
 }
 
+function findJapaneseFamilyName(text: string): Term | undefined {
+  return findTerms(tagText(text), 'japaneseFamilyNames').find(({ start }) => start === 0);
+}
+
+/** Closes up a letter-spaced CJK name, keeping a space after the family name if that is known. */
+export function formatName(text: string): string {
+  const words = text.split(/\s+/);
+  if (words.length < 3 || !words.every(hasCjk) || words.every((word) => word.length > 1)) return text;
+  const name = words.join('');
+  const familyNameEnd = findJapaneseFamilyName(name)?.end ?? 0;
+  return `${name.slice(0, familyNameEnd)} ${name.slice(familyNameEnd)}`;
+}
+
 /** Returns the Latin spelling of a name as far as it is known: of a name in kanji, only the family name. */
 export function romanizeName(text: string): string {
-  const familyName = findTerms(tagText(text), 'japaneseFamilyNames').findLast(({ start }) => start === 0);
-  return familyName?.reading ?? (KANA_ONLY.test(text) ? toRomaji(text) : getNameWords(text).join(' '));
+  return (
+    findJapaneseFamilyName(text)?.reading ?? (KANA_ONLY.test(text) ? toRomaji(text) : getNameWords(text).join(' '))
+  );
 }

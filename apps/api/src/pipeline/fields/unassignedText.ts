@@ -36,7 +36,7 @@ export function listLeftovers(rows: Segment[], texts: AssignedText[]): Segment[]
 function matchSuspects(pieces: Segment[], suspects: Suspect[]): Map<Segment, FieldKey> {
   const fieldKeys = new Map<Segment, FieldKey>();
   for (const { fieldKey, segment } of suspects) {
-    if ([...fieldKeys.values()].includes(fieldKey)) continue;
+    if (!segment || [...fieldKeys.values()].includes(fieldKey)) continue;
     const characters = new Set(getPrintedCharacters(segment));
     for (const piece of pieces) {
       const isSuspected = piece.characters.some((character) => characters.has(character));

@@ -3,8 +3,7 @@ import { compareValues, CROSS_CHECKS, type Agreement } from '../crossChecks';
 import type { FieldDraft, SideDraft } from '../drafts';
 import { formatValue, isWellFormed } from '../fieldValues';
 import { hasOtherAccents, rateOddities } from '../repair/spelling';
-import { clampValue } from '../scoring/features';
-import { getDistance, getExtent, getSizeRatio } from '../text/geometry';
+import { clampValue, getDistance, getExtent, getSizeRatio } from '../text/geometry';
 import { hasCjk } from '../text/scripts';
 import type { Segment, SourceCharacter } from '../text/segments';
 import { getCoverage, tagText, type TermCategory } from '../vocabulary/terms';
@@ -109,6 +108,10 @@ const READING_MEASURES: Measures = {
     const characters = side.rows.flatMap((row) => row.characters);
     return toScaledLogOdds(characters.reduce((sum, { confidence }) => sum + confidence, 0) / characters.length);
   },
+  endsBeforeDash: ({ draft }) => {
+    const last = draft.segment.characters.at(-1);
+    return last?.line.characters[last.characterIndex + 1]?.text === '-';
+  },
   cjk: ({ draft }) => hasCjk(draft.value),
   vertical: ({ draft }) => getExtent(draft.segment).isVertical,
   knownWords: ({ draft }) => getCoverage(tagText(draft.value), ...KNOWN_WORDS) === 1,
@@ -120,6 +123,10 @@ const ASSIGNMENT_MEASURES: Measures = {
   searchProbability: ({ draft }) => toScaledLogOdds(draft.assignmentProbability),
   neighboringLeftover: hasNeighboringLeftover,
   touchingLeftover: hasTouchingLeftover,
+  latinOnCjkCard: (field) =>
+    field.side.locale.language !== 'en' &&
+    !hasCjk(field.draft.value) &&
+    isField('fullName', 'company', 'title', 'department')(field),
   leftoverShare: ({ side }) => sumLengths(side.leftovers) / sumLengths(side.rows),
 };
 

@@ -11,22 +11,26 @@ const DOT = `(?:\\.|(?: ?[.,] ?)(?=${COMMON_SUFFIX}))`;
 /** The "s. " of "s. ito@example. jp", as monospaced type is read. "e. " and "m. " are labels unless other dots match. */
 const SPACED_INITIAL = '(?:(?<![\\p{L}.])(?:[^\\P{Script=Latin}em]\\. |[em]\\. (?=\\S+\\. [a-z])))';
 const EMAIL_ADDRESS = new RegExp(
-  `(?<label>e-?mail(?=[a-z\\d]{2}))?(?<value>${SPACED_INITIAL}?[\\p{Script=Latin}\\d][\\p{Script=Latin}\\d._%+'-]* ?@ ?${HOST_LABEL}(?:${DOT}${HOST_LABEL})*)`,
-  'dgiu',
+  `(?:${SPACED_INITIAL}?[\\p{Script=Latin}\\d][\\p{Script=Latin}\\d._%+'-]* ?@ ?${HOST_LABEL}(?:${DOT}${HOST_LABEL})*)`,
+  'giu',
 );
 const SCHEME = 'https?(?: ?[:;.] ?[/l|]{2}|:? ?/{1,2}|:) ?';
 const URL_PATTERN = new RegExp(
-  `(?:url|web|site)??(?<value>(?<prefix>${SCHEME}(?:www[., ] ?)?|www[.,] ?)${HOST_LABEL}(?:${DOT}${HOST_LABEL})*(?:/[\\w./~%?=&#+-]*)?)`,
-  'dgiu',
+  `(?:(?:${SCHEME}(?:www[., ] ?)?|www[.,] ?)${HOST_LABEL}(?:${DOT}${HOST_LABEL})*(?:/[\\w./~%?=&#+-]*)?)`,
+  'giu',
 );
-const BARE_DOMAIN = new RegExp(
-  `(?<![@\\w.-])(?<value>${HOST_LABEL}(?:\\.${HOST_LABEL})+(?:/[\\w./~%?=&#+-]*)?)`,
-  'dgiu',
-);
+const BARE_DOMAIN = new RegExp(`(?<![@\\w.-])(?:${HOST_LABEL}(?:\\.${HOST_LABEL})+(?:/[\\w./~%?=&#+-]*)?)`, 'giu');
+
+/** A capitalised label that was read without the space between it and a lower-case value. */
+const JOINED_LABELS = {
+  email: /^(?:(?:E-?[Mm]ail|E-?MAIL|e-mail)[.-]?|(?:Mail|MAIL|E)\. ?)(?=[a-z\d])/,
+  website: /^(?:Web|WEB|URL|W)\.(?=[a-z\d-]+\.)/,
+};
 
 function findContacts(row: Segment, pattern: RegExp, fieldKey: 'email' | 'website'): Contact[] {
   return [...row.text.matchAll(pattern)].map((match) => {
-    const [start, end] = match.indices?.groups?.value ?? [0, 0];
+    const start = match.index + (JOINED_LABELS[fieldKey].exec(match[0])?.[0].length ?? 0);
+    const end = match.index + match[0].length;
     const label = findLabelBefore(row.text.slice(0, start), [fieldKey]);
     const segment = sliceSegment(row, start, end);
     return { value: segment.text, segment, labeledSegment: sliceSegment(row, label?.start ?? start, end) };

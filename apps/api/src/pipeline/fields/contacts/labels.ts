@@ -1,6 +1,6 @@
 import { distance } from 'fastest-levenshtein';
 import { getExtent, isNextLine } from '../text/geometry';
-import { foldText, hasCjk } from '../text/scripts';
+import { foldText, hasCjk, hasIcon } from '../text/scripts';
 import { splitSegment, type Segment } from '../text/segments';
 import { findTerms, getCoverage, tagText, type Term, type TermCategory } from '../vocabulary/terms';
 
@@ -56,7 +56,9 @@ export function findLabelAbove(value: Segment, rows: Segment[], categories: Term
 /** Returns the label at the start of `text`, which is what follows a value on its row. */
 export function findLabelAfter(text: string, categories: TermCategory[]): Label | undefined {
   const [term] = findTerms(tagText(text), ...categories);
-  return term && /^[ ([-]*$/.test(text.slice(0, term.start)) ? { terms: [term], start: 0, end: term.end } : undefined;
+  return term && !hasIcon(term.text) && /^[ ([-]*$/.test(text.slice(0, term.start))
+    ? { terms: [term], start: 0, end: term.end }
+    : undefined;
 }
 
 /** Returns the label that the lone word in the last column of `text` misspells by one letter, such as "EAX". */

@@ -16,7 +16,8 @@ interface Typing {
 }
 
 /** Mobile prefixes, for numbers outside the ranges that libphonenumber knows to be allocated. */
-const MOBILE_PREFIX = /^\+(?:81[789]0\d{8}|447\d{9}|55(?:\d\d)?(?:9\d{8}|[6-9]\d{7})|861[3-9]\d{9})$/;
+const MOBILE_PREFIX =
+  /^\+(?:81[789]0\d{8}|447\d{9}|(?:3[34][67]|614|3519|316)\d{8}|55(?:\d\d)?(?:9\d{8}|[6-9]\d{7})|861[3-9]\d{9})$/;
 
 const LINE_TYPE_LIKELIHOODS: Record<LineType, Likelihoods> = {
   mobile: { phone: 0.02, mobile: 1, fax: 0.002 },

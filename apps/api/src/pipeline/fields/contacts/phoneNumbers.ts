@@ -17,7 +17,8 @@ export const PHONE_LABELS: TermCategory[] = ['phone', 'mobile', 'fax', 'lineQual
 
 const KANJI_DIGITS = '〇一二三四五六七八九';
 const DIGIT_LOOKALIKES: Record<string, string> = { O: '0', o: '0', '○': '0', l: '1', I: '1', S: '5', s: '5', B: '8' };
-const DIGIT_RUN = /(?:\(? ?\+ ?|\()?\d(?:(?: ?[-.()] ?| |\) ?[-.(] ?|[-.]\()?\d|(?<=(?<![\d-] ?)0\d{1,4}) ?\/ ?\d)+/g;
+const DIGIT_RUN =
+  /(?:\(? ?\+ ?|\()?\d(?:(?: ?[-.()] ?| |\) ?[-.(] ?|[-.]\(|(?<=\(0)xx ?)?\d|(?<=(?<![\d-] ?)0\d{1,4}) ?\/ ?\d)+/g;
 /** Separates numbers that share one label. */
 const LIST_SEPARATOR = /^ ?(?:[/,、]|e|ou|or) ?$/;
 const COLUMN_END = /^\.? ?(?:[)\]\t|•·/,]|$)/;
@@ -45,8 +46,11 @@ function normalizeDigits(text: string): string {
     );
 }
 
+/** Drops the slash after a German area code and the placeholder for the carrier in a Brazilian one. */
 export function formatPhoneNumber(text: string): string {
-  return normalizeDigits(text).replace(/ ?\/ ?/, ' ');
+  return normalizeDigits(text)
+    .replace(/ ?\/ ?/, ' ')
+    .replace(/0xx ?/, '');
 }
 
 /** Splits a run with too many digits for one number at the gap nearest its middle. */
@@ -79,35 +83,49 @@ function isPlausibleWithoutLabel(number: string, textBefore: string, textAfter: 
   return !isPostalCode && !isIdentifier && (hasPhoneShape || !isInsideText);
 }
 
+function findNumberRanges(text: string): Range[] {
+  return [...text.matchAll(DIGIT_RUN)]
+    .flatMap(({ 0: run, index }) => splitDigitRun(text, { start: index + run.search(/\S/), end: index + run.length }))
+    .filter(({ start, end }) => countDigits(text.slice(start, end)) >= MIN_DIGIT_COUNT);
+}
+
+/** Whether the row is set as "555-0100 office  555-0101 fax", with each label after its number. */
+function hasTrailingLabels(text: string, ranges: Range[]): boolean {
+  const lastText = text.slice(ranges.at(-1)?.end);
+  return (
+    (ranges.length === 1 || !findLabelBefore(text.slice(0, ranges[0]?.start), PHONE_LABELS)) &&
+    ranges.every(({ end }) => findLabelAfter(text.slice(end), PHONE_LABELS)) &&
+    COLUMN_END.test(lastText.slice(findLabelAfter(lastText, PHONE_LABELS)?.end))
+  );
+}
+
 /** Finds the phone and fax numbers of a row, each with the label before or after it. */
 export function findPhoneNumbers(row: Segment, isJapanese: boolean): PhoneNumber[] {
   const text = normalizeDigits(row.text);
-  const ranges = [...text.matchAll(DIGIT_RUN)]
-    .flatMap(({ 0: run, index }) => splitDigitRun(text, { start: index + run.search(/\S/), end: index + run.length }))
-    .filter(({ start, end }) => countDigits(text.slice(start, end)) >= MIN_DIGIT_COUNT);
-  const hasLabelsAfter =
-    !findLabelBefore(text.slice(0, ranges[0]?.start), PHONE_LABELS) &&
-    ranges.every(({ end }) => findLabelAfter(text.slice(end), PHONE_LABELS));
+  const ranges = findNumberRanges(text);
+  const isTrailingStyle = ranges.length > 0 && hasTrailingLabels(text, ranges);
+  const numbers: PhoneNumber[] = [];
   let consumedEnd = 0;
-  let sharedTerms: Term[] = [];
-  return ranges.flatMap(({ start, end }, index) => {
+  for (const { start, end } of ranges) {
     const value = formatPhoneNumber(text.slice(start, end));
     const textBefore = text.slice(consumedEnd, start);
-    const textAfter = text.slice(end, ranges[index + 1]?.end);
+    const textAfter = text.slice(end);
     const labelBefore = findLabelBefore(textBefore, PHONE_LABELS);
-    const nextLabel = findLabelAfter(textAfter, PHONE_LABELS);
-    const isOwnLabel = (hasLabelsAfter && ranges.length > 1) || COLUMN_END.test(textAfter.slice(nextLabel?.end));
-    const labelAfter = isOwnLabel ? nextLabel : undefined;
+    const labelAfter =
+      isTrailingStyle || /^ ?[([]/.test(textAfter) ? findLabelAfter(textAfter, PHONE_LABELS) : undefined;
     // A list under "Phones" often holds a mobile number, so only the other labels carry over.
-    sharedTerms = LIST_SEPARATOR.test(textBefore)
-      ? sharedTerms.filter(({ category }) => category !== 'phone')
+    const termsBefore = LIST_SEPARATOR.test(textBefore)
+      ? numbers.at(-1)?.labelTerms.filter(({ category }) => category !== 'phone')
       : (labelBefore?.terms ?? findMisspelledLabel(textBefore));
-    const labelTerms = [...sharedTerms, ...(labelAfter?.terms ?? [])];
-    const hasWordLabel = labelTerms.some((term) => term.text.length > 1) && !(isJapanese && countDigits(value) === 7);
-    if (!hasWordLabel && !isPlausibleWithoutLabel(value, textBefore, textAfter, isJapanese)) return [];
+    const labelTerms = [...(termsBefore ?? []), ...(labelAfter?.terms ?? [])];
+    const hasWordLabel =
+      labelTerms.some((term) => /\p{L}{2}/u.test(term.text)) && !(isJapanese && countDigits(value) === 7);
+    if (!hasWordLabel && !isPlausibleWithoutLabel(value, textBefore, textAfter, isJapanese)) continue;
+
     const labeledStart = labelBefore ? consumedEnd + labelBefore.start : start;
     consumedEnd = end + (labelAfter?.end ?? 0);
     const labeledSegment = sliceSegment(row, labeledStart, consumedEnd);
-    return [{ value, segment: sliceSegment(row, start, end), labeledSegment, labelTerms }];
-  });
+    numbers.push({ value, segment: sliceSegment(row, start, end), labeledSegment, labelTerms });
+  }
+  return numbers;
 }

@@ -1,5 +1,6 @@
+import { FIELD_LABELS } from '../contacts/labels';
 import { countMatches, hasCjk } from '../text/scripts';
-import { findTerms, getCoverage, hasTerm, tagText, type TaggedText } from '../vocabulary/terms';
+import { findTerms, getCoverage, hasTerm, startsWithTerm, tagText, type TaggedText } from '../vocabulary/terms';
 import { COLUMN_SEPARATOR } from './boundaries';
 import type { Candidate } from './candidates';
 import {
@@ -62,9 +63,11 @@ function hasHouseNumber({ text }: TaggedText): boolean {
 
 /** Returns how much one line or column looks like a part of an address, from -1 to 1. Unknown place names give 0. */
 export function measureAddressEvidence(part: TaggedText): number {
+  if (hasStreet(part)) return 1;
   if (hasTerm(part, 'noticeWords', 'socialNetworks')) return -1;
-  if (hasPostalCode(part) || hasStreet(part)) return 1;
-  if (hasTerm(part, 'legalForms', 'titles')) return -1;
+  if (hasPostalCode(part)) return 1;
+  if (hasTerm(part, 'legalForms', 'titles') || (startsWithTerm(part, ...FIELD_LABELS) && part.text.includes(':')))
+    return -1;
   const hasNumber = ANY_NUMERAL.test(part.text);
   if (hasBuilding(part) && hasNumber) return 1;
   if (hasTerm(part, 'departmentUnits')) return -1;
@@ -101,7 +104,7 @@ function countExtraAddresses({ phrases }: Candidate): number {
 }
 
 function hasLabel({ phrases }: Candidate): boolean {
-  return phrases.some(({ opening }) => opening.isAddressLabel);
+  return phrases.some(({ opening }) => opening.label === 'address');
 }
 
 export const ADDRESS_MODEL: FieldModel = {
@@ -117,7 +120,7 @@ export const ADDRESS_MODEL: FieldModel = {
     street: [3.5, hasStreet],
     region: [2.5, hasRegion],
     addressParts: [3, sumPartEvidence],
-    houseNumberOnly: [2, (candidate) => hasHouseNumber(candidate) && !hasStreet(candidate)],
+    houseNumberOnly: [2, (candidate) => candidate.phrases.some(hasHouseNumber) && !hasStreet(candidate)],
     separators: [1.5, countSeparators],
     columnGaps: [-2.5, ({ text }) => countMatches(text, /\t/g)],
     unmarkedEdges: [-1.2, countUnmarkedEdges],

@@ -35,7 +35,7 @@ export function createSideContext(rows: Segment[], { email, website }: AssignedT
 }
 
 function includeLabel({ phrases: [first], segment }: Candidate): Segment {
-  if (!first?.opening.isAddressLabel) return segment;
+  if (!first?.opening.label) return segment;
   return joinSegments([sliceSegment(first.row, first.opening.start, first.opening.end), segment], '');
 }
 

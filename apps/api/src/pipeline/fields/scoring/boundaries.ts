@@ -1,5 +1,5 @@
 import { CJK_CLASS, hasCjk, ICON_CLASS } from '../text/scripts';
-import { findTerms, hasTerm, tagText, type TaggedText } from '../vocabulary/terms';
+import { findTerms, tagText, type TaggedText, type TermCategory } from '../vocabulary/terms';
 
 /** A position in a row where one field may end and another begin. The separator runs from `start` to `end`. */
 export interface Boundary {
@@ -7,8 +7,8 @@ export interface Boundary {
   end: number;
   /** How strongly the text on both sides belongs together, from 0 at a column gap to 1. */
   cohesion: number;
-  /** Whether the separator is a label such as "Address:". */
-  isAddressLabel?: boolean;
+  /** Set when the separator is a label such as "Address:" or "Name:". */
+  label?: TermCategory;
 }
 
 /** Column gaps, bars, bullets, and dashes and slashes between spaces. */
@@ -20,7 +20,7 @@ const SEPARATORS: Record<string, [cohesion: number, pattern: RegExp]> = {
     0.1,
     new RegExp(`(?<=[${CJK_CLASS}]) (?=[A-Za-z]{4})|(?<=[A-Za-z.]{4}) (?=[${CJK_CLASS}])`, 'gu'),
   ],
-  afterMonogram: [0.3, /(?<=^\(?[\p{L}\d]{1,2}\)?) (?=\p{Lu})|(?<=^\(?[A-Z]{1,2}\)) ?/gu],
+  afterMonogram: [0.3, /(?<=^\(?[\p{L}\d]{1,2}\)?) (?=\p{Lu})|(?<=^\(?[A-Z]{1,2} ?\)) ?/gu],
   punctuation: [0.3, / ?[,:;/–—] ?| (?=\()|(?<=\p{L})(?:- | -)(?=\p{L})/gu],
   spaceInCjk: [0.4, new RegExp(`(?<=[${CJK_CLASS}]) | (?=[${CJK_CLASS}〒])`, 'gu')],
   scriptChange: [0.6, new RegExp(`(?<=[${CJK_CLASS}])(?=[A-Z(])|(?<=[A-Za-z]{3})(?=[${CJK_CLASS}])|(?=〒)|・`, 'gu')],
@@ -53,17 +53,21 @@ function findMatches(text: string, pattern: RegExp, cohesion: number): Boundary[
 function findIcons(text: string): Boundary[] {
   return findMatches(text, ICON, 0).map((icon) => ({
     ...icon,
-    isAddressLabel: hasTerm(tagText(text.slice(icon.start, icon.end)), 'address'),
+    label: tagText(text.slice(icon.start, icon.end)).terms[0]?.category,
   }));
 }
 
-function findAddressLabels(row: TaggedText): Boundary[] {
-  return findTerms(row, 'address').flatMap(({ text, start, end }) => {
+function findLabels(row: TaggedText): Boundary[] {
+  return findTerms(row, 'address', 'captions').flatMap(({ category, text, start, end }) => {
     const textAfter = row.text.slice(end);
-    const separator = (text.length === 1 ? /^(?:\s?[:.|]\s?|\t| (?=\d))/ : /^[.\s]*[:|】\])]?\s*/).exec(textAfter);
-    const startsColumn = /(?:^|[\t|] ?)[【[(]?$/.test(row.text.slice(0, start));
-    const isLabel = separator && startsColumn && (/[\d市〒:]/.test(textAfter) || /^add?r/.test(text));
-    return isLabel ? [{ start, end: end + separator[0].length, cohesion: 0, isAddressLabel: true }] : [];
+    const separator = (text.length === 1 ? /^(?:\s?[:.|]\s?|\t| (?![A-Za-z]))/ : /^[.\s]*[:|】\])]?\s*/).exec(
+      textAfter,
+    )?.[0];
+    if (separator === undefined || !/(?:^|[\t|] ?)[【[(]?$/.test(row.text.slice(0, start))) return [];
+    const precedesAddress = category === 'address' && (/[\d市〒]/.test(textAfter) || /^add?r/.test(text));
+    return precedesAddress || separator.includes(':')
+      ? { start, end: end + separator.length, cohesion: 0, label: category }
+      : [];
   });
 }
 
@@ -72,7 +76,7 @@ export function findBoundaries(text: string): Boundary[] {
   const row = tagText(text);
   const proposals = [
     ...findIcons(text),
-    ...findAddressLabels(row),
+    ...findLabels(row),
     ...findMatches(text, /^|$/g, 0),
     ...Object.values(SEPARATORS).flatMap(([cohesion, pattern]) => findMatches(text, pattern, cohesion)),
     ...findTermEdges(row),

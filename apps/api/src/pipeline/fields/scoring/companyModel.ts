@@ -1,6 +1,7 @@
 import { matchDomainName } from '../crossChecks';
 import { KANA_ONLY } from '../personNames';
 import { getSizeRatio } from '../text/geometry';
+import { hasCjk } from '../text/scripts';
 import {
   endsWithTerm,
   findTerms,
@@ -48,11 +49,8 @@ function isGeneric(tagged: TaggedText): boolean {
 }
 
 function isTagline(phrase: Phrase): boolean {
-  return (
-    !hasLegalForm(phrase) &&
-    !isGeneric(phrase) &&
-    (measureProse(phrase) > 0 || isNotice(phrase) || /[,.] /.test(phrase.text))
-  );
+  if (isNotice(phrase)) return true;
+  return !hasLegalForm(phrase) && !isGeneric(phrase) && (measureProse(phrase) > 0 || /[,.] /.test(phrase.text));
 }
 
 /** Returns how likely `lower` is to continue the name on the line above it, from -1 to 1. */
@@ -109,9 +107,9 @@ export const COMPANY_MODEL: FieldModel = {
       (candidate, { mailboxes, domainNames }) => domainNames.length === 0 && measureBestMatch(candidate, mailboxes),
     ],
     prominence: [1.5, measureProminence],
-    cjkLegalForm: [
-      5,
-      (candidate) => candidate.isCjk && findTerms(candidate, 'legalForms').some(({ text }) => !/^[a-z. ]+$/.test(text)),
+    translation: [
+      -7,
+      ({ isCjk }, { cjkText }) => !isCjk && findTerms(cjkText, 'legalForms').some(({ text }) => hasCjk(text)),
     ],
     latinOnCjkCard: [-2, ({ isCjk }, { language }) => !isCjk && language !== 'en'],
     cjkOnLatinCard: [-3, ({ isCjk }, { language }) => isCjk && language === 'en'],
@@ -132,7 +130,7 @@ export const COMPANY_MODEL: FieldModel = {
     prose: [-4, measureProse],
     commonNounEnding: [0.5, hasCommonNounEnding],
     listItem: [-2.5, isListItem],
-    notice: [-4, isNotice],
+    notice: [-6, isNotice],
     separators: [-2.5, countSeparators],
     wordMark: [-4, hasWordMark],
     leadingInitials: [-4, hasLeadingInitials],

@@ -1,6 +1,6 @@
 import { FIELD_LABELS } from '../contacts/labels';
 import type { CardLocale } from '../locale';
-import { getDistance, getMisalignment, getSizeRatio } from '../text/geometry';
+import { clampValue, getDistance, getMisalignment, getSizeRatio } from '../text/geometry';
 import { countMatches, hasCjk } from '../text/scripts';
 import { measureIllegibility } from '../text/segments';
 import {
@@ -64,10 +64,6 @@ export function sumFeatures<Context>(features: Features<Context>, candidate: Can
   );
 }
 
-export function clampValue(value: number, min: number, max: number): number {
-  return Math.min(max, Math.max(min, value));
-}
-
 /** Returns 0 for body text, up to 1 for text of twice that size, and down to -0.5 for fine print. */
 export function measureProminence({ extent }: Candidate, { medianTextSize }: SideContext): number {
   return clampValue(Math.log2(extent.textSize / medianTextSize), -0.5, 1);
@@ -121,23 +117,30 @@ export function measureProse(candidate: TaggedText): number {
 /** Whether the text is a certification, opening hours, a social handle or a phone extension. */
 export function isNotice(candidate: TaggedText): boolean {
   const isExtension = startsWithTerm(candidate, 'extension') && /^\D{1,11}\d+\)?$/.test(candidate.text);
-  return isExtension || hasTerm(candidate, 'noticeWords', 'socialNetworks') || /@|www/.test(candidate.text);
+  return (
+    isExtension ||
+    hasTerm(candidate, 'noticeWords', 'socialNetworks') ||
+    /@|www|^[a-z]+[._][a-z]+$/.test(candidate.text)
+  );
 }
 
 /** Whether a word has an ending that is common in English and Romance nouns and rare in names. */
 export function hasCommonNounEnding({ text }: Candidate): boolean {
-  return /\p{L}{3}(?:tions?|ments?|ics|als|ware|works|ology|ities|ity|ives?|ures?|ices?|ção|ções|ción|agem|dade|mentos?|ias)(?!\p{L})/iu.test(
+  return /\p{L}{3}(?:tions?|ments?|ics|als|ware|works|ology|ities|ity|ives?|ures?|ices|ção|ções|ción|agem|dade|mentos?)(?!\p{L})/iu.test(
     text,
   );
 }
 
 /** Whether the text comes from a row such as "Gates · Railings · Stairs", which lists products or services. */
 export function isListItem({ phrases }: Candidate): boolean {
-  return phrases.some(
-    ({ row }) =>
-      countMatches(row.text, /\p{L}(?: ?[•·*、] ?| [/|\p{Pd}] |, )(?=\p{L})/gu) >= 2 &&
-      !hasTerm(tagText(row.text), 'titles', 'postNominals', 'legalForms', 'departmentUnits'),
-  );
+  return phrases.some(({ row }) => {
+    const [firstItem = '', ...otherItems] = row.text.split(/(?<=\p{L})(?: ?[•·*、] ?| [/|\p{Pd}] |, )(?=\p{L})/u);
+    return (
+      otherItems.length >= 2 &&
+      !hasTerm(tagText(firstItem), 'titles', 'givenNames') &&
+      !hasTerm(tagText(row.text), 'postNominals', 'legalForms', 'departmentUnits')
+    );
+  });
 }
 
 /** Whether a line break falls inside a phrase, as in "Head of / Sales" and "Senior / Engineer". */
@@ -164,6 +167,7 @@ export const COMMON_FEATURES: Features<SideContext> = {
     (candidate) => endsWithTerm(candidate, 'connectives') && !hasTerm(candidate, 'stateCodes', 'postNominals'),
   ],
   leadingConnective: [-3, ({ text }) => /^(?:of|and|&|de|da|do|und|et) /.test(text)],
+  unbalancedBrackets: [-4, ({ text }) => text.includes('(') !== text.includes(')')],
   onlyLabel: [-4, (candidate) => getCoverage(candidate, ...FIELD_LABELS) === 1],
   linesInTwoScripts: [
     -6,

@@ -1,6 +1,5 @@
 import { matchDomainName, matchMailbox } from '../crossChecks';
 import { getNameWords, isWordOf, KANA_ONLY, romanizeName } from '../personNames';
-import { getSizeRatio } from '../text/geometry';
 import { countMatches } from '../text/scripts';
 import { endsWithTerm, getCoverage, hasTerm, startsWithTerm } from '../vocabulary/terms';
 import type { Candidate } from './candidates';
@@ -96,6 +95,7 @@ export const NAME_MODEL: FieldModel = {
     departmentSuffix: [-3, (candidate) => endsWithTerm(candidate, 'departmentSuffixes')],
     separators: [-3, (candidate) => !hasCjkNameShape(candidate) && countSeparators(candidate)],
     letterSpacing: [1.8, (candidate) => hasCjkNameShape(candidate) && countSeparators(candidate)],
+    longKanjiName: [-2, ({ text }) => countMatches(text, /\p{Script=Han}/gu) > 5],
     lineBreaks: [-2.5, countLineBreaks],
     wrappedHeadline: [
       3.5,
@@ -131,9 +131,9 @@ export const NAME_READING_MODEL: FieldModel = {
         isCjk && tokens.length < 1.25 * countMatches(fullName?.text ?? '', /\p{Script=Han}/gu),
     ],
     nearName: [5.5, (candidate, { fullName }) => measureProximity(candidate, fullName)],
-    asLargeAsName: [
-      -1.5,
-      ({ extent }, { fullName }) => fullName !== undefined && getSizeRatio(extent, fullName.extent) > 0.9,
+    largeFurigana: [
+      -8,
+      ({ extent, isCjk }, { fullName }) => isCjk && extent.textSize > 0.75 * (fullName?.extent.textSize ?? 0),
     ],
   },
 };

@@ -1,6 +1,6 @@
 import { matchDomainName } from '../crossChecks';
 import { getSizeRatio } from '../text/geometry';
-import { endsWithTerm, findTerms, getCoverage, hasTerm, type TaggedText } from '../vocabulary/terms';
+import { endsWithTerm, findTerms, getCoverage, hasTerm, tagText, type TaggedText } from '../vocabulary/terms';
 import { measureAddressEvidence } from './addressModel';
 import type { Candidate } from './candidates';
 import { hasLegalForm } from './companyModel';
@@ -34,6 +34,14 @@ function hasUnit(tagged: TaggedText): boolean {
 
 function isUnitName(tagged: TaggedText): boolean {
   return hasUnit(tagged) && (hasTerm(tagged, 'departmentUnits') || endsWithTerm(tagged, 'departmentSuffixes'));
+}
+
+/** "Director, Product Marketing" is one title, whereas "Engineer, Research Division" is a title and a department. */
+function isRankWithScope(candidate: Candidate): boolean {
+  const [rank = '', scope] = candidate.text.split(', ');
+  return (
+    scope !== undefined && !scope.includes('\n') && !hasUnit(candidate) && getCoverage(tagText(rank), 'ranks') === 1
+  );
 }
 
 const OTHER_FIELD_FEATURES: Features<SideContext> = {
@@ -72,6 +80,10 @@ export const TITLE_MODEL: FieldModel = {
       1.5,
       (candidate) => getCoverage(candidate, 'titles', 'titleModifiers', 'businessFunctions', 'connectives'),
     ],
+    onlyBusinessFunctions: [
+      -3,
+      (candidate) => !hasTerm(candidate, 'titles') && endsWithTerm(candidate, 'businessFunctions', 'departmentUnits'),
+    ],
     textAfterCjkTitle: [
       -3,
       (candidate) => candidate.isCjk && !endsWithTerm(candidate, 'titles') && !AGENT_NOUN.test(candidate.text),
@@ -79,6 +91,7 @@ export const TITLE_MODEL: FieldModel = {
     unit: [-2.5, (candidate) => hasUnit(candidate) && (candidate.isCjk || /[,|]/.test(candidate.text))],
     translation: [-4, ({ isCjk }, { cjkText }) => !isCjk && hasTerm(cjkText, 'titles')],
     separators: [-1, countSeparators],
+    rankWithScope: [4.5, isRankWithScope],
     severalTitles: [
       2,
       (candidate) =>
@@ -92,11 +105,11 @@ export const TITLE_MODEL: FieldModel = {
   },
   relations: {
     nearName: [
-      3,
+      3.5,
       (candidate, { fullName, nameReading }) =>
         Math.max(measureProximity(candidate, fullName), measureProximity(candidate, nameReading)),
     ],
-    noName: [-2.5, (_candidate, { fullName }) => !fullName],
+    noName: [-3.5, (_candidate, { fullName }) => !fullName],
   },
 };
 
@@ -132,6 +145,6 @@ export const DEPARTMENT_MODEL: FieldModel = {
       (candidate, { title, fullName }) =>
         Math.max(measureProximity(candidate, title), 0.8 * measureProximity(candidate, fullName)),
     ],
-    noName: [-2.5, (_candidate, { fullName }) => !fullName],
+    noName: [-3.5, (_candidate, { fullName }) => !fullName],
   },
 };

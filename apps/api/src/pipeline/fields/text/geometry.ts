@@ -10,15 +10,15 @@ export interface Extent {
   end: number;
   before: number;
   after: number;
-  /** The thickness of the thickest line, in pixels. */
+  /** The largest font size, in pixels. */
   textSize: number;
   isVertical: boolean;
 }
 
-function toExtent({ left, top, width, height }: Box, isVertical: boolean): Extent {
+function toExtent({ left, top, width, height }: Box, isVertical: boolean): Omit<Extent, 'textSize' | 'isVertical'> {
   return isVertical
-    ? { start: top, end: top + height, before: -left - width, after: -left, textSize: width, isVertical }
-    : { start: left, end: left + width, before: top, after: top + height, textSize: height, isVertical };
+    ? { start: top, end: top + height, before: -left - width, after: -left }
+    : { start: left, end: left + width, before: top, after: top + height };
 }
 
 export function getExtent(segment: Segment): Extent {
@@ -33,7 +33,7 @@ export function getOrientedExtent(segment: Segment, isVertical: boolean): Extent
     end: Math.max(...extents.map(({ end }) => end)),
     before: Math.min(...extents.map(({ before }) => before)),
     after: Math.max(...extents.map(({ after }) => after)),
-    textSize: Math.max(1, ...extents.map(({ textSize }) => textSize)),
+    textSize: Math.max(1, ...segment.characters.map(({ textSize }) => textSize)),
     isVertical,
   };
 }
@@ -69,6 +69,10 @@ export function isNextLine(first: Extent, second: Extent): boolean {
   const gap = (second.before - first.after) / Math.min(first.textSize, second.textSize);
   const hasOverlap = first.start < second.end && second.start < first.end;
   return first.isVertical === second.isVertical && hasOverlap && gap > -0.7 && gap < 1.3;
+}
+
+export function clampValue(value: number, min: number, max: number): number {
+  return Math.min(max, Math.max(min, value));
 }
 
 export function getMedian(values: number[]): number {

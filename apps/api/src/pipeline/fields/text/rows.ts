@@ -3,6 +3,7 @@ import { correctSpelling } from '../repair/spelling';
 import { getExtent, getOrientedExtent, getSizeRatio, type Extent } from './geometry';
 import { createSegment, joinSegments, type Segment } from './segments';
 import { restoreSpacing } from './spacing';
+import { estimateTextSize } from './textSize';
 
 /** Gaps between OCR lines, in multiples of the text size. */
 const MAX_ROW_GAP = 4;
@@ -17,12 +18,14 @@ interface Fragment {
 }
 
 function readLine(line: OcrLine, lineIndex: number): Segment {
+  const textSize = estimateTextSize(line);
   const characters = line.characters.map((character, characterIndex) => ({
     ...character,
     text: character.text.replace(COMPATIBILITY_FORMS, (form) => form.normalize('NFKC')),
     line,
     lineIndex,
     characterIndex,
+    textSize,
   }));
   return createSegment(restoreSpacing(correctSpelling(characters)));
 }
@@ -47,7 +50,9 @@ function chainSegments(segments: Segment[], isVertical: boolean): Segment[] {
   // The extent of a row is that of its last fragment, so that a slightly skewed row stays together.
   const rows: Fragment[] = [];
   for (const { segment, extent } of fragments) {
-    const row = rows.findLast((candidate) => continuesRow(candidate, { segment, extent }));
+    const [row] = rows
+      .filter((candidate) => continuesRow(candidate, { segment, extent }))
+      .sort((first, second) => getSizeRatio(second.extent, extent) - getSizeRatio(first.extent, extent));
     if (row) {
       const isWordGap = getGap(row.extent, extent) < MAX_SPACE_GAP && getSizeRatio(row.extent, extent) > 0.7;
       row.segment = joinSegments([row.segment, segment], isWordGap ? ' ' : '\t');

@@ -6,6 +6,8 @@ export interface SourceCharacter extends OcrCharacter {
   line: OcrLine;
   lineIndex: number;
   characterIndex: number;
+  /** The font size of `line`, in pixels. */
+  textSize: number;
 }
 
 /** Text that remembers the OCR characters that it came from. A tab stands for a gap wider than a space. */

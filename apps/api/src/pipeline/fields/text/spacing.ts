@@ -19,7 +19,6 @@ export function restoreSpacing(characters: SourceCharacter[]): SourceCharacter[]
   const printed = characters.filter((character) => character.text.trim() !== '');
   const line = printed[0]?.line;
   if (!line) return [];
-  const textSize = line.isVertical ? line.box.width : line.box.height;
   const pitches = printed.map((character, index) => character.center - (printed[index - 1] ?? character).center);
   const medianPitch = getMedian(pitches.slice(1));
   const minWordPitch = isLetterSpaced(line.text) ? WORD_PITCH_RATIO * medianPitch : undefined;
@@ -35,7 +34,7 @@ export function restoreSpacing(characters: SourceCharacter[]): SourceCharacter[]
       return pitch > minWordPitch ? [createSeparator(character, ' '), character] : [character];
     }
     const columnPitch = hasCjk(previous.text + character.text) ? CJK_COLUMN_PITCH : LATIN_COLUMN_PITCH;
-    if (pitch > Math.max(columnPitch * textSize, COLUMN_PITCH_RATIO * medianPitch))
+    if (pitch > Math.max(columnPitch * character.textSize, COLUMN_PITCH_RATIO * medianPitch))
       return [createSeparator(character, '\t'), character];
     return space ? [{ ...space, text: ' ' }, character] : [character];
   });
