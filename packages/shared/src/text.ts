@@ -4,12 +4,18 @@ import { encodeIssueMessage } from './validationMessages';
 /** Control characters, lone surrogates, direction marks, soft hyphens, zero-width spaces and byte order marks. */
 const INVISIBLE_CHARACTERS = /(?![\n\t])[\p{Cc}\p{Cs}\u00AD\u200B\u200E\u200F\u202A-\u202E\u2060\u2066-\u2069\uFEFF]/gu;
 
+/** Unicode's stream-safe format allows 30 in a row. Normalising a longer run takes quadratic time. */
+const EXCESS_COMBINING_MARKS = /([\p{M}\uFF9E\uFF9F]{30})[\p{M}\uFF9E\uFF9F]+/gu;
+const PRINTABLE_ASCII = /^[ -~]*$/;
+
 /** Removes invisible characters, converts line breaks to LF and composes accents. */
 export function normalizeMultilineText(text: string): string {
+  if (PRINTABLE_ASCII.test(text)) return text.trim();
   return (
     text
       .replace(/\r\n?/g, '\n')
       .replace(INVISIBLE_CHARACTERS, '')
+      .replace(EXCESS_COMBINING_MARKS, '$1')
       // NFC on the whole string would replace CJK compatibility ideographs, which are distinct spellings in names.
       .replace(/\P{Script=Han}+/gu, (run) => run.normalize('NFC'))
       .trim()

@@ -22,6 +22,7 @@ test('input as people type or paste it gives the clean value', () => {
     ['website', 'Https://example.com/Team', 'https://example.com/Team'],
     ['fullName', 'Jose\u0301\tNúñez', 'José Núñez'],
     ['fullName', '\ufa19田 太郎', '\ufa19田 太郎'],
+    ['title', `x${'\u0301'.repeat(50_000)}`, `x${'\u0301'.repeat(30)}`],
     ['address', '1 High St\r\nLeeds', '1 High St\nLeeds'],
   ];
   for (const [fieldKey, input, expected] of cases) assert.equal(FIELD_SCHEMAS[fieldKey].parse(input), expected);
