@@ -54,6 +54,11 @@ test('a card is scanned through Caddy, two API replicas and two workers', async 
   for (const { program } of apis) assert.match(program.output, /"route":"\/cards/);
 });
 
+test('the bundle finds the worker thread that decodes HEIC', async () => {
+  const heicPhoto = readFileSync(new URL('../test/fixtures/red-blue.heic', import.meta.url));
+  await member.api.put('/profile-card/photo').attach('image', heicPhoto, 'photo.heic').expect(200);
+});
+
 test('the site serves both clients with security headers, and neither metrics nor dev routes', async () => {
   const visitor = createClient(deployment);
   for (const path of ['/app/', '/ops/']) {
@@ -165,6 +170,7 @@ test("no sentinel is in a dump, the binary log, the bucket, the metrics or any l
   await Promise.all(apis.map(({ program }) => program.stop('SIGKILL')));
   const { body } = await member.api.get('/cards?q=sentinel').set('Referer', `${deployment.url}/c/sentinel`).expect(503);
   assert.equal(body.code, 'unavailable');
+  await deployment.caddy.waitForOutput('http.log.error');
   const dump = await runProgram('mysqldump', [
     '--no-defaults',
     '--hex-blob',

@@ -19,10 +19,11 @@ export async function startSmtpServer({ cert, key }, options = {}) {
       disableReverseLookup: true,
       onAuth: ({ username, password }, _session, callback) =>
         password === SMTP_PASSWORD ? callback(null, { user: username }) : callback(new Error('Wrong password')),
-      async onData(stream, { envelope }, callback) {
-        const { subject, text, html } = await simpleParser(stream);
-        mails.unshift({ to: envelope.rcptTo[0].address, subject, text, html });
-        callback();
+      onData(stream, { envelope }, callback) {
+        simpleParser(stream).then(({ subject, text, html }) => {
+          mails.unshift({ to: envelope.rcptTo[0].address, subject, text, html });
+          callback();
+        }, callback);
       },
       ...options,
     });
