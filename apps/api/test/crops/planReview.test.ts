@@ -30,6 +30,7 @@ const CASES = [
   ['fullName', '', '[1:佐々木][2:健]'],
   ['fullName', '', '[1:𠮷田][2:花子]'],
   ['phone', 'Sarah Miller', '[1:(415) 555-][2:0134]'],
+  ['phone', 'Sarah Miller', '[1:Phone: 07 5550] [2:4750]'],
   ['mobile', 'Sarah Miller', '[1:090123][2:45678]'],
   ['fax', 'Sarah Miller', '[1:+44 20 7946] [2:0958]'],
   ['title', 'Sarah Miller', '[1:Head of Sales]'],
@@ -66,6 +67,10 @@ test('withholds a local part whose order is unknown while the name is also under
   const values = { fullName: '勅使河原 蓮', email: 'ren.teshigahara@kite.jp' };
   assert.equal(formatPlan('email', values), undefined);
   assert.ok(formatPlan('email', values, { reviewFields: ['email'] }));
+});
+
+test('withholds an address whose local part and domain spell the same part of the name', () => {
+  assert.equal(formatPlan('email', { ...SARAH, email: 'miller@miller.com' }), undefined);
 });
 
 test('cuts unassigned text as a name, and other text where it spells that name', () => {

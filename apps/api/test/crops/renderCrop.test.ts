@@ -7,6 +7,7 @@ import { readLabelledCards } from '../../../../bench/recognition/scoreCards';
 import { auditCrops } from '../../../../bench/review/auditCrops';
 import { CARD_FIXTURE_DIRECTORY } from '../../../../dev/paths';
 import { findSeam } from '../../src/pipeline/crops/findSeam';
+import { extractLineImage, PAPER_LEVEL } from '../../src/pipeline/crops/lineImage';
 import { digitizeCard } from '../../src/pipeline/digitizeCard';
 import { createOcrEngine } from '../../src/pipeline/ocr/createOcrEngine';
 
@@ -55,5 +56,24 @@ test('a seam passes between slanted strokes that no straight cut separates', () 
   const pixels = Uint8ClampedArray.from({ length: box.width * box.height }, (_pixel, index) =>
     Math.abs((index % box.width) - getGapColumn(Math.floor(index / box.width))) <= 1 ? 255 : 0,
   );
-  findSeam({ pixels, box }, 8, 32).forEach((column, y) => assert.equal(pixels[y * box.width + column], 255));
+  findSeam({ pixels, box }, { center: 20, radius: 12 }).forEach((column, y) =>
+    assert.equal(pixels[y * box.width + column], 255),
+  );
+});
+
+test('text becomes dark on white on light and on dark paper, also above a printed rule', () => {
+  const [width, height] = [200, 60];
+  const line = { box: { left: 0, top: 10, width, height: 40 }, isVertical: false };
+  const isInk = (x, y) => y >= 57 || (y >= 10 && y < 50 && x % 10 === 0);
+  for (const [paperLevel, inkLevel] of [
+    [230, 40],
+    [40, 230],
+  ]) {
+    const data = Uint8Array.from({ length: 3 * width * height }, (_level, offset) =>
+      isInk(Math.floor(offset / 3) % width, Math.floor(offset / 3 / width)) ? inkLevel : paperLevel,
+    );
+    const { pixels } = extractLineImage({ data, width, height }, [line], line);
+    assert.ok(pixels[30 * width + 50] < 50);
+    assert.equal(pixels[30 * width + 55], PAPER_LEVEL);
+  }
 });

@@ -119,6 +119,17 @@ test('an invalid answer is refused with its cause, and the task stays leased', a
   });
 });
 
+test('answers that join to the OCR text are verified, wherever the mark at a cut was typed', async () => {
+  const { addCard, getCard, drainQueue } = await startSoleOperatorScenario();
+  const cardId = await addCard(SARAH, { reviewFields: ['email'] });
+  await drainQueue({ 'sarah.': { text: 'sarah' }, 'miller@': { text: '.miller' } });
+  assert.deepEqual(getField(await getCard(cardId), 'email'), {
+    value: SARAH.email,
+    source: 'operator',
+    verification: 'verified',
+  });
+});
+
 test('fragments that join to an invalid value leave the OCR text unverified', async () => {
   const { addCard, getCard, drainQueue } = await startSoleOperatorScenario();
   const cardId = await addCard(SARAH, { reviewFields: ['email'] });

@@ -61,6 +61,17 @@ test('a second crop of a card waits while an active operator has seen nothing of
   assert.equal((await first.leaseTask()).stored.partitionNumber, firstTask.stored.partitionNumber);
 });
 
+test("the oldest card comes first, and an operator's further crops of it are mixed with other cards", async () => {
+  const { server, operators, addCard, drainQueue } = await startScenario(3);
+  const cardIds = [];
+  while (cardIds.length < 8) cardIds.push(await addCard(SARAH));
+  server.advanceClock(ACTIVITY_WINDOW_MS);
+  operators.splice(1);
+  const cardIndexes = (await drainQueue()).map(({ cardId }) => cardIds.indexOf(cardId));
+  assert.deepEqual([cardIndexes[0], new Set(cardIndexes).size], [0, cardIds.length]);
+  assert.notDeepEqual(cardIndexes, cardIndexes.toSorted());
+});
+
 test('a reload and concurrent requests return the same task, and preloading is limited', async () => {
   const {
     operators: [operator],

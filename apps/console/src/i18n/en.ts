@@ -70,6 +70,7 @@ export const en = {
     title: 'Review queue',
     openTasks: 'Open tasks',
     oldestTask: 'Oldest task',
+    shortAge: '{{minutes}} min',
     age: '{{hours}} h {{minutes}} min',
     nearDeadline: 'Cards due within {{hours}} hours',
     activeOperators: 'Active operators',

@@ -72,6 +72,7 @@ export const ja: typeof en = {
     title: '確認作業の状況',
     openTasks: '未処理のタスク',
     oldestTask: '最長の待ち時間',
+    shortAge: '{{minutes}}分',
     age: '{{hours}}時間{{minutes}}分',
     nearDeadline: '期限まで{{hours}}時間以内の名刺',
     activeOperators: '作業中のオペレーター',

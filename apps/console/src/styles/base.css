@@ -78,6 +78,20 @@ h3 {
   overflow-wrap: anywhere;
 }
 
+@media (max-width: 700px) {
+  .app-bar-account {
+    display: none;
+  }
+
+  .app-bar {
+    gap: 0;
+  }
+
+  .app-name {
+    font: var(--font-label);
+  }
+}
+
 .page {
   display: flex;
   flex-direction: column;

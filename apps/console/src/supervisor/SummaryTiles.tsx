@@ -11,7 +11,10 @@ export function SummaryTiles({ statistics }: { statistics: ReviewStatistics }): 
     { label: t('supervisor.openTasks'), value: queues.reduce((sum, queue) => sum + queue.openTaskCount, 0) },
     {
       label: t('supervisor.oldestTask'),
-      value: age === null ? '–' : t('supervisor.age', { hours: Math.floor(age / 60), minutes: age % 60 }),
+      value:
+        age === null
+          ? '–'
+          : t(age < 60 ? 'supervisor.shortAge' : 'supervisor.age', { hours: Math.floor(age / 60), minutes: age % 60 }),
     },
     {
       label: t('supervisor.nearDeadline', { hours: NEAR_DEADLINE_HOURS }),

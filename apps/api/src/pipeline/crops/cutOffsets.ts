@@ -41,13 +41,14 @@ export function findNameCut(name: string): number {
 
 /** Returns the offset of the second half of a phone number. */
 export function findNumberCut(number: string): number {
-  const offsets = listContentOffsets(number);
+  // Unassigned text may still have its label.
+  const offsets = listContentOffsets(number).filter((offset) => offset >= number.search(/\d/));
   const middle = offsets.length / 2;
   const lastIndex = Math.min(middle + MAX_NUMBER_IMBALANCE, offsets.length - MIN_NUMBER_TAIL_LENGTH);
   const groupOffset = offsets.find(
     (offset, index) => index >= Math.floor(middle) && index <= lastIndex && offsets[index - 1] !== offset - 1,
   );
-  return groupOffset ?? findMiddleOffset(number);
+  return groupOffset ?? offsets[Math.ceil(middle)] ?? number.length;
 }
 
 /** Returns the offset of the second word of an e-mail address's local part, or else of its second half. */

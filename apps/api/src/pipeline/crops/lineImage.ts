@@ -49,39 +49,48 @@ function readChannel(image: RasterImage, box: Box, isVertical: boolean, channel:
   return pixels;
 }
 
-function findQuantile(pixels: Iterable<number> & { length: number }, share: number): number {
+function findQuantile(pixels: Uint8ClampedArray, share: number): number {
   const counts = new Uint32Array(256);
   for (const level of pixels) counts[level] = (counts[level] ?? 0) + 1;
   let remainingCount = share * pixels.length;
   return counts.findIndex((count) => (remainingCount -= count) < 0);
 }
 
+function getWindowStep({ height }: Box): number {
+  return Math.ceil(height / 2);
+}
+
+/** Returns overlapping squares along the line. Most of each is paper, evenly lit even where the line has a shadow. */
+function listWindows(pixels: Uint8ClampedArray, box: Box): Uint8ClampedArray[] {
+  const { width, height } = box;
+  const step = getWindowStep(box);
+  return Array.from({ length: Math.ceil(width / step) + 1 }, (_window, index) => {
+    const [start, end] = [Math.max(0, (index - 1) * step), Math.min(width, (index + 1) * step)];
+    const window = new Uint8ClampedArray((end - start) * height);
+    for (let y = 0; y < height; y++) window.set(pixels.subarray(y * width + start, y * width + end), y * (end - start));
+    return window;
+  });
+}
+
+function sumDeviationsFromMedian(pixels: Uint8ClampedArray): number {
+  return pixels.reduce((sum, level) => sum + level, 0) - findQuantile(pixels, 0.5) * pixels.length;
+}
+
 /** Returns the colour channel with the most contrast, inverted if the text is lighter than the paper. */
 function readBestChannel(image: RasterImage, box: Box, isVertical: boolean): Uint8ClampedArray {
   const { pixels } = [0, 1, 2]
     .map((channel) => readChannel(image, box, isVertical, channel))
-    .map((pixels) => ({ pixels, dark: findQuantile(pixels, 0.02), light: findQuantile(pixels, 0.98) }))
-    .reduce((best, other) => (other.light - other.dark > best.light - best.dark ? other : best));
-  // The first and last rows are paper. Comparing within each column keeps a shadow from counting as ink.
-  const lastRow = pixels.length - box.width;
-  const inkSum = pixels.reduce(
-    (sum, level, index) =>
-      sum + 2 * level - (pixels[index % box.width] ?? 0) - (pixels[lastRow + (index % box.width)] ?? 0),
-    0,
-  );
-  return inkSum > 0 ? pixels.map((level) => 255 - level) : pixels;
+    .map((pixels) => ({ pixels, contrast: findQuantile(pixels, 0.98) - findQuantile(pixels, 0.02) }))
+    .reduce((best, other) => (other.contrast > best.contrast ? other : best));
+  const inkSum = listWindows(pixels, box).reduce((sum, window) => sum + sumDeviationsFromMedian(window), 0);
+  return inkSum > 0 ? pixels.map((level) => PAPER_LEVEL - level) : pixels;
 }
 
-/** Returns the paper's level in each column: a high quantile of the surrounding square, interpolated. */
-function estimatePaperLevels(pixels: Uint8ClampedArray, { width, height }: Box): number[] {
-  const step = Math.ceil(height / 2);
-  const samples = Array.from({ length: Math.ceil(width / step) + 1 }, (_sample, index) => {
-    const [start, end] = [Math.max(0, (index - 1) * step), Math.min(width, (index + 1) * step)];
-    const window = new Uint8ClampedArray((end - start) * height);
-    for (let y = 0; y < height; y++) window.set(pixels.subarray(y * width + start, y * width + end), y * (end - start));
-    return findQuantile(window, 0.65);
-  });
-  return Array.from({ length: width }, (_level, x) => {
+/** Returns the paper's level in each column, interpolated between windows. */
+function estimatePaperLevels(pixels: Uint8ClampedArray, box: Box): number[] {
+  const step = getWindowStep(box);
+  const samples = listWindows(pixels, box).map((window) => findQuantile(window, 0.65));
+  return Array.from({ length: box.width }, (_level, x) => {
     const [before = 0, after = before] = samples.slice(Math.floor(x / step));
     return before + ((after - before) * (x % step)) / step;
   });

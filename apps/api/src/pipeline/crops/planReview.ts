@@ -16,6 +16,8 @@ export const IDENTIFYING_FIELD_KEYS: readonly FieldKey[] = ['fullName', 'nameRea
 const MAX_UNASSIGNED_CANDIDATES = 3;
 /** Two words, or one that is long enough to be two names. */
 const TWO_PART_MAILBOX = /\p{L}{2}\P{L}+\p{L}{2}|\p{L}{11}/u;
+/** An address such as miller@miller.com, of which one fragment would lack only the top-level domain. */
+const NEARLY_WHOLE_ADDRESS = /^[^@]+@[^.]+\.$/;
 const PARTITION_SUBSETS: Partition[][] = [[1, 2, 3], [1, 2], [1, 3], [2, 3], [3], [1], [2]];
 
 function listCandidateTexts({ fields, unassigned }: FieldAssignment, fieldKey: FieldKey): CandidateText[] {
@@ -70,7 +72,7 @@ function planCandidate(card: RecognizedCard, candidate: CandidateText, spellings
   const fragments = cutFragments(side, printed, assignPartitions(printed, spellings));
   const minFragmentCount = IDENTIFYING_FIELD_KEYS.includes(fieldKey) || candidate.isUnassigned ? 2 : 1;
   const isReviewable = fragments.length >= minFragmentCount && fragments.every((fragment) => fragment.spans.length > 0);
-  return isReviewable ? [{ ...candidate, fragments }] : [];
+  return isReviewable && !NEARLY_WHOLE_ADDRESS.test(fragments[0]?.text ?? '') ? [{ ...candidate, fragments }] : [];
 }
 
 /** Cuts the text of `card.reviewFields` into fragments. Text that cannot be cut safely is left out. */

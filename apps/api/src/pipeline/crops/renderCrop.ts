@@ -1,6 +1,6 @@
 import sharp from 'sharp';
 import type { Box, DigitizedSide, OcrCharacter, OcrLine, TextSpan } from '../types';
-import { findSeam, findWidestGap } from './findSeam';
+import { findSeam, findWidestGap, getBoundaryRange } from './findSeam';
 import { extractLineImage, orientBox, PAPER_LEVEL, type LineImage } from './lineImage';
 import { uniteBoxes } from './spans';
 
@@ -32,9 +32,8 @@ function cutOutSpan({ image, lines }: SideImage, { lineIndex, startIndex, endInd
     const after = line.characters.slice(index).find(isPrinted);
     if (!before || !after) return Array<number>(lineImage.box.height).fill(edgeColumn);
     const isWordBreak = line.characters.indexOf(after) > line.characters.indexOf(before) + 1;
-    const centers = [before.center, after.center] as const;
-    const [from, to] = isWordBreak ? findWidestGap(lineImage, ...centers) : centers;
-    return findSeam(lineImage, from, to);
+    const range = getBoundaryRange(lineImage, before, after);
+    return findSeam(lineImage, isWordBreak ? findWidestGap(lineImage, range) : range);
   };
   return {
     line,

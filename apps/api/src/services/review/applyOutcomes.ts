@@ -9,7 +9,10 @@ function clearField(content: CardContent, fieldKey: FieldKey): void {
   delete content.fieldStates[fieldKey];
 }
 
-function storeReading(content: CardContent, { targetKey, reading, candidate }: Outcome): void {
+function storeReading(
+  content: CardContent,
+  { targetKey, reading, candidate }: Pick<Outcome, 'targetKey' | 'reading' | 'candidate'>,
+): void {
   if (!targetKey || !reading) return;
   content.fields[targetKey] = reading.value;
   content.fieldStates[targetKey] = reading.state;
@@ -31,9 +34,25 @@ function settleField(content: CardContent, fieldKey: FieldKey, keptOutcomes: Out
     content.fieldStates[fieldKey] = { ...chosenOutcome.reading.state, verification: 'unverified' };
 }
 
-/** An operator's correction never replaces a verified value, nor fills a field that a user cleared. */
-function isReplaceable(content: CardContent, fieldKey: FieldKey, clearedKeys: FieldKey[]): boolean {
-  return !clearedKeys.includes(fieldKey) && content.fieldStates[fieldKey]?.verification !== 'verified';
+/** Applies the "wrong field" answers. They never replace a verified value, nor fill a field that a user cleared. */
+function moveReadings(content: CardContent, outcomes: Outcome[], clearedKeys: FieldKey[]): void {
+  const refusedOutcomes: Outcome[] = [];
+  for (const outcome of outcomes) {
+    const { fieldKey, targetKey, reading } = outcome;
+    if (!targetKey || targetKey === fieldKey) continue;
+    if (reading && !clearedKeys.includes(targetKey) && content.fieldStates[targetKey]?.verification !== 'verified') {
+      clearField(content, targetKey);
+      storeReading(content, outcome);
+    } else {
+      refusedOutcomes.push(outcome);
+    }
+  }
+  // A fragment is easily taken for another field. If its text cannot go there, it stays, for the owner to check.
+  for (const { fieldKey, candidate, isWhole } of refusedOutcomes) {
+    if (isWhole || candidate.isUnassigned || content.fields[fieldKey]) continue;
+    const state = { source: 'ocr', verification: 'unverified', region: candidate.region } as const;
+    storeReading(content, { candidate, targetKey: fieldKey, reading: { value: candidate.text, state } });
+  }
 }
 
 /**
@@ -49,32 +68,7 @@ export function applyOutcomes<Card extends CardContent>(card: Card, tasks: Trans
     const keptOutcomes = fieldOutcomes.filter(({ isOpen, targetKey }) => !isOpen && targetKey === fieldKey);
     if (isFinished || keptOutcomes.length === fieldOutcomes.length) settleField(content, fieldKey, keptOutcomes);
   }
-  if (!isFinished) return content;
-
   const clearedKeys = (tasks[0]?.content.recognizedFieldKeys ?? []).filter((fieldKey) => !card.fieldStates[fieldKey]);
-  const refusedOutcomes: Outcome[] = [];
-  for (const outcome of outcomes) {
-    const { fieldKey, targetKey, reading } = outcome;
-    if (!targetKey || targetKey === fieldKey) continue;
-    if (reading && isReplaceable(content, targetKey, clearedKeys)) {
-      clearField(content, targetKey);
-      storeReading(content, outcome);
-    } else if (!outcome.isWhole && !outcome.candidate.isUnassigned) {
-      refusedOutcomes.push(outcome);
-    }
-  }
-  // A fragment is easily taken for another field. If its text cannot go there, it stays, for the owner to check.
-  for (const { fieldKey, candidate, ...outcome } of refusedOutcomes.filter(
-    ({ fieldKey }) => !content.fields[fieldKey],
-  )) {
-    const state = { source: 'ocr', verification: 'unverified', region: candidate.region } as const;
-    storeReading(content, {
-      ...outcome,
-      fieldKey,
-      candidate,
-      targetKey: fieldKey,
-      reading: { value: candidate.text, state },
-    });
-  }
+  if (isFinished) moveReadings(content, outcomes, clearedKeys);
   return content;
 }

@@ -44,7 +44,9 @@ function joinReading(targetKey: FieldKey, siblings: Siblings): Outcome['reading'
   const value = joinFragments(targetKey, fragments);
   if (!value) return undefined;
   const { text, region } = siblings[0].content.candidate;
-  if (contents.every(isConfirmed)) return { value, state: { source: 'operator', verification: 'verified', region } };
+  // A mark at a cut may have been typed on the other side of it, which changes both fragments but not the value.
+  if (contents.every(isConfirmed) || (value === text && contents.every(getVerdictText)))
+    return { value, state: { source: 'operator', verification: 'verified', region } };
   const provenance =
     value === text ? ({ source: 'ocr' } as const) : ({ source: 'operator', ocrText: text || undefined } as const);
   return { value, state: { ...provenance, verification: 'unverified', region } };
