@@ -4,9 +4,7 @@ import { useAppSelector, useDataLayer } from '../store/DataProvider';
 import { selectUnsentCount } from '../store/selectors';
 
 interface SyncStatus {
-  isOnline: boolean;
-  /** The first sync of this account on this device is in progress. */
-  isInitialLoading: boolean;
+  /** Why the last sync failed. */
   errorMessage: string | null;
   syncNow: () => Promise<void>;
 }
@@ -19,13 +17,7 @@ export function useIsOnline(): boolean {
 
 export function useSyncStatus(): SyncStatus {
   const errorMessage = useAppSelector(({ status }) => status.syncError?.message ?? null);
-  const hasSynced = useAppSelector(({ sync }) => sync.hasSynced);
-  return {
-    isOnline: useIsOnline(),
-    isInitialLoading: !hasSynced && !errorMessage,
-    errorMessage,
-    syncNow: useDataLayer().syncNow,
-  };
+  return { errorMessage, syncNow: useDataLayer().syncNow };
 }
 
 /** Returns the number of changes and scans that a sign-out would lose. */

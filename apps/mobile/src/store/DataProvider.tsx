@@ -2,8 +2,12 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { createContext, use, useLayoutEffect, useState, type PropsWithChildren, type ReactElement } from 'react';
 import { Provider, useSelector } from 'react-redux';
 import { PersistGate } from 'redux-persist/integration/react';
+import { config as configureZod } from 'zod';
 import { createDataLayer, type DataLayer } from './dataLayer';
 import type { RootState } from './types';
+
+// zod would probe for `eval`, which the web app's Content-Security-Policy reports as a violation.
+configureZod({ jitless: true });
 
 const DataLayerContext = createContext<DataLayer | null>(null);
 

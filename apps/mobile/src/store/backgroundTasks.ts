@@ -54,6 +54,10 @@ export function startBackgroundTasks(store: AppStore, signal: AbortSignal): Sche
     }),
   ];
   signal.addEventListener('abort', () => unsubscribers.forEach((unsubscribe) => unsubscribe()));
-  triggerAll(true);
+  // A new session is written at once, because rendering the signed-in screens would delay the write.
+  // `flush` dispatches an action, so it must not run inside the listener that starts the session.
+  void Promise.resolve()
+    .then(scope.flush)
+    .then(() => triggerAll(true));
   return sync;
 }
