@@ -24,7 +24,7 @@ export interface Candidate extends TaggedText {
 const MAX_LINE_COUNT = 5;
 /** Limits that keep a photo of a page of prose from taking quadratic time. No card comes near them. */
 const MAX_BOUNDARY_COUNT = 24;
-const MAX_STACK_COUNT = 400;
+const MAX_STACK_COUNT = 250;
 /** A phrase may cut through cohesive text at one end, but not at both. */
 const MAX_TOTAL_COHESION = 1;
 
