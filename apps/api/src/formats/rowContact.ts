@@ -48,7 +48,11 @@ function readName(cells: Cell[]): string {
 /** Joins the cells of one address. Parts that its full address already contains are not repeated. */
 function readAddress(cells: Cell[]): string {
   const fullAddress = findText(cells, 'address');
-  const parts = cells.filter(({ text }) => !fullAddress?.includes(text));
+  const otherCells = cells.filter(({ text }) => text !== fullAddress);
+  const missingCells = otherCells.filter(({ text }) => !fullAddress?.includes(text));
+  // One match in Latin letters may be a street that is named after its city, as in "12 London Road".
+  const isCoincidence = otherCells.length - missingCells.length === 1 && !/\p{Script=Han}/u.test(fullAddress ?? '');
+  const parts = isCoincidence ? otherCells : missingCells;
   const streetParts = parts.filter(({ role }) => role === 'address' || role === 'street');
   return joinAddress({
     streetLines: [fullAddress, ...streetParts.map(({ text }) => text)],

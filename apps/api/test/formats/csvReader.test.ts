@@ -80,6 +80,11 @@ describe('CSV import', () => {
     assert.deepEqual(addresses, Array(2).fill('105-0022 東京都港区海岸9-9'));
   });
 
+  it('keeps a city that its street is named after', async () => {
+    const [{ address }] = await readFields('Name,Address,City,Postcode\nAnn,12 London Road,London,SE1 6JZ');
+    assert.equal(address, '12 London Road, London, SE1 6JZ');
+  });
+
   it('names the fault of a whole file', async () => {
     await assert.rejects(readRows(' \n'), /import_empty/);
     await assert.rejects(readRows('Ann,Kite Labs\nBo,Aoba'), /import_header_missing/);
