@@ -28,7 +28,7 @@ export function upsertMemo<Item extends Memo>(memos: Item[], memo: Item): Item[]
     : [memo, ...memos];
 }
 
-function createBlankCard(id: string, bookId: string | null, createdAt: string, user: User): LocalCard {
+export function createBlankCard(id: string, bookId: string | null, createdAt: string, user: User): LocalCard {
   return {
     id,
     bookId,

@@ -1,5 +1,6 @@
 import type { User } from '@deckle/shared';
 import { Directory, Paths } from 'expo-file-system';
+import { setImmediate } from 'node:timers/promises';
 import { startSession } from '../../src/api/session';
 import { writeTokens } from '../../src/lib/tokenStore';
 import { sessionStarted } from '../../src/store/actions';
@@ -62,6 +63,8 @@ export async function launchSignedIn() {
   const device = await launchDataLayer();
   await device.signIn(server, user);
   await device.syncNow();
+  // Lets the other start-up requests finish.
+  await setImmediate();
   return { server, user, device };
 }
 

@@ -5,7 +5,8 @@ import { Platform, View } from 'react-native';
 import { pickLibraryPhotos, takeSystemCameraPhoto } from '../../lib/photoPicker';
 import { normalizeGroupPhoto, type Photo } from '../../lib/photos';
 import { createStyles } from '../../theme';
-import { Button, Text, useToast, type Action, type IconButtonProps } from '..';
+import { Text, useToast, type Action, type IconButtonProps } from '..';
+import { ButtonRow } from './ButtonRow';
 import { CameraPreview } from './CameraPreview';
 import { CameraProblem } from './CameraProblem';
 import type { CameraHandle, CameraState } from './cameraTypes';
@@ -80,10 +81,9 @@ export function Viewfinder(props: ViewfinderProps): ReactElement {
     { label: t('useSystemCamera'), icon: 'camera-outline', onPress: () => capture.mutate(takeSystemCameraPhoto) },
   ];
   const controls = hasProblem ? (
-    <>
-      <Button variant="secondary" {...libraryAction} />
-      <Button variant="secondary" {...trailingAction} />
-    </>
+    <ButtonRow
+      buttons={[libraryAction, trailingAction].map((action) => ({ ...action, variant: 'secondary', isCompact: true }))}
+    />
   ) : (
     <ShutterBar
       isReady={cameraState === 'ready'}

@@ -62,7 +62,7 @@ export const scan = defineMessages({
     },
     drop: {
       title: 'Drop card images to add them',
-      message: 'One card per image: JPEG, PNG, WebP or HEIC.',
+      message: 'Each JPEG, PNG, WebP or HEIC image becomes one card.',
       added_one: '{{count}} card added.',
       added_other: '{{count}} cards added.',
       skipped_one: '{{count}} file was skipped: it is not a JPEG, PNG, WebP or HEIC image.',

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import {
   bookErrors,
   cardErrors,
+  cardSnapshotSchema,
   createCardContent,
   PERSONAL_BOOK_ID,
   type Card,
@@ -13,6 +14,7 @@ import {
   type SharedBook,
   type User,
 } from '@deckle/shared';
+import { createBlankCard } from '../../../src/store/localCards';
 import { HttpError } from './HttpError';
 
 export const TEST_PASSWORD = 'correct horse battery';
@@ -104,30 +106,13 @@ export class Database {
   }
 
   addCard(owner: User, fields: CardFields, overrides: Partial<StoredCard> = {}) {
-    const createdAt = this.getTimestamp();
     const card: StoredCard = {
-      id: randomUUID(),
-      ownerId: owner.id,
-      bookId: null,
-      status: 'ready',
-      failureReason: null,
+      ...cardSnapshotSchema.parse(createBlankCard(randomUUID(), null, this.getTimestamp(), owner)),
       ...createCardContent(fields, 'user_edited'),
-      frontImagePath: null,
-      backImagePath: null,
-      frontRectifiedPath: null,
-      backRectifiedPath: null,
-      thumbnailPath: null,
-      mergedImagePaths: [],
       frontImageUrl: null,
       backImageUrl: null,
       thumbnailUrl: null,
-      linkedUserId: null,
-      duplicateOfId: null,
       missingSides: [],
-      revision: 0,
-      createdAt,
-      updatedAt: createdAt,
-      deletedAt: null,
       ...overrides,
     };
     this.cards.set(card.id, card);
