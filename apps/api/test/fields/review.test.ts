@@ -29,6 +29,13 @@ test('repairs an e-mail address from the name and the company', () => {
   assert.equal(readCard([...HEADER, createDoubtfulLine('jane@wex1ey.com', 8, 'l')]).email, 'jane@wexley.com');
 });
 
+test('keeps the initial before the romanised family name of a name in kanji', () => {
+  const assignment = assignCard(['株式会社サンプル', '', { text: '山田 恵美', size: 54 }, '', 'e.yamada@sample.co.jp']);
+
+  assert.equal(assignment.fields.email?.value, 'e.yamada@sample.co.jp');
+  assert.deepEqual(assignment.reviewFields, []);
+});
+
 test('repairs a word from the vocabulary before assigning it', () => {
   assert.equal(
     readCard([createDoubtfulLine('株式会杜サンプル', 3, '社'), '', { text: '山田 太郎', size: 54 }]).company,

@@ -28,7 +28,7 @@ test('fills gaps from an English back and keeps its translations as unassigned t
       '',
       { text: 'Taro Yamada', size: 48 },
       '',
-      'Tel 03-1234-5678',
+      'Tel +81-3-1234-5678',
       'yamada@sample.co.jp',
     ],
     'back',
@@ -63,7 +63,7 @@ test('spares a doubtful value review when the vCard confirms it', () => {
   const layout = [NAME, '', { text: 'Tel 020 7946 0018', confidence: 0.8 }];
 
   assert.ok(assignFields([createSide(layout)]).reviewFields.includes('phone'));
-  assert.ok(!assignWithQrCode(layout, createVCardText('TEL:02079460018')).reviewFields.includes('phone'));
+  assert.ok(!assignWithQrCode(layout, createVCardText('TEL:+442079460018')).reviewFields.includes('phone'));
 });
 
 test('corrects a doubtful value from the vCard', () => {
@@ -73,6 +73,13 @@ test('corrects a doubtful value from the vCard', () => {
   );
 
   assert.equal(assignment.fields.email?.value, 'jane@wexley.com');
+});
+
+test('does not repeat a printed fax number as the untyped number of a vCard', () => {
+  assert.equal(
+    assignWithQrCode([NAME, '', 'Fax 020 7946 0019'], createVCardText('TEL:+442079460019')).fields.phone,
+    undefined,
+  );
 });
 
 test('reads a MECARD', () => {

@@ -1,4 +1,4 @@
-import { FIELD_KEYS, PRIMARY_FIELD_KEYS, type FieldKey } from '@deckle/shared';
+import { FIELD_KEYS, PRIMARY_FIELD_KEYS, type CardFields, type FieldKey } from '@deckle/shared';
 import type { FieldAssignment, RecognizedField, RecognizedSide } from '../types';
 import { estimateConfidence, REVIEW_THRESHOLD } from './confidence/estimateConfidence';
 import { compareValues } from './crossChecks';
@@ -22,15 +22,20 @@ function addReadingFromTranslation(drafts: FieldDrafts, { fullName }: Fields): F
   return isTranslation ? { ...drafts, nameReading: drafts.fullName } : drafts;
 }
 
+/** Whether any of `fields` holds `value`, compared as a value of `fieldKey`. */
+function hasValue(fields: Fields, fieldKey: FieldKey, value: string): boolean {
+  return Object.values(fields).some((field) => compareValues(fieldKey, field.value, value) === 1);
+}
+
 /** Fills the empty `fields` from one side. Returns the side's text that neither filled nor repeated a field. */
 function fillFields(fields: Fields, { side }: RecognizedSide, sideDraft: SideDraft): Segment[] {
   const drafts = addReadingFromTranslation(sideDraft.drafts, fields);
-  const earlierValues = Object.values(fields).map(({ value }) => value);
+  const earlierFields = { ...fields };
   const usedDrafts: FieldDraft[] = [];
   for (const fieldKey of FIELD_KEYS) {
     const draft = drafts[fieldKey];
     if (!draft) continue;
-    const isRepeated = earlierValues.some((value) => compareValues(fieldKey, value, draft.value) === 1);
+    const isRepeated = hasValue(earlierFields, fieldKey, draft.value);
     if (isRepeated || !fields[fieldKey]) usedDrafts.push(draft);
     if (isRepeated) continue;
     fields[fieldKey] ??= {
@@ -42,14 +47,25 @@ function fillFields(fields: Fields, { side }: RecognizedSide, sideDraft: SideDra
   return listLeftovers(sideDraft.rows, usedDrafts);
 }
 
-/** A QR code fills a gap, confirms a value or corrects a doubtful reading. Clear print that differs goes to review. */
-function mergeQrValue(fieldKey: FieldKey, printed: RecognizedField | undefined, value: string): RecognizedField {
-  if (!printed) return { value, confidence: QR_CONFIDENCE, spans: [] };
+/** A QR code confirms a value or corrects a doubtful reading. Print that differs slightly from it goes to review. */
+function checkAgainstQrValue(fieldKey: FieldKey, printed: RecognizedField, value: string): RecognizedField {
   const similarity = compareValues(fieldKey, printed.value, value);
   if (similarity < MIN_QR_SIMILARITY) return printed;
-  if (printed.confidence < REVIEW_THRESHOLD)
-    return { ...printed, value, confidence: similarity === 1 ? QR_CONFIDENCE : printed.confidence };
-  return { ...printed, confidence: similarity === 1 ? QR_CONFIDENCE : CONFLICT_CONFIDENCE };
+  if (similarity === 1) return { ...printed, confidence: QR_CONFIDENCE };
+  return printed.confidence < REVIEW_THRESHOLD
+    ? { ...printed, value }
+    : { ...printed, confidence: CONFLICT_CONFIDENCE };
+}
+
+function mergeQrFields(fields: Fields, qrFields: CardFields): void {
+  const earlierFields = { ...fields };
+  for (const fieldKey of FIELD_KEYS) {
+    const [printed, value] = [fields[fieldKey], qrFields[fieldKey]];
+    if (!value) continue;
+    if (printed) fields[fieldKey] = checkAgainstQrValue(fieldKey, printed, value);
+    else if (!hasValue(earlierFields, fieldKey, value))
+      fields[fieldKey] = { value, confidence: QR_CONFIDENCE, spans: [] };
+  }
 }
 
 /** Assigns the recognised text of a card to fields. A later side fills gaps and overwrites nothing. */
@@ -59,12 +75,7 @@ export function assignFields(sides: RecognizedSide[]): FieldAssignment {
     const draft = draftSide(side);
     return { side: side.side, draft, leftovers: fillFields(fields, side, draft) };
   });
-  for (const qrFields of sides.flatMap(({ qrTexts }) => qrTexts.map(readQrFields))) {
-    for (const fieldKey of FIELD_KEYS) {
-      const value = qrFields[fieldKey];
-      if (value) fields[fieldKey] = mergeQrValue(fieldKey, fields[fieldKey], value);
-    }
-  }
+  for (const qrText of sides.flatMap(({ qrTexts }) => qrTexts)) mergeQrFields(fields, readQrFields(qrText));
 
   const emptyFieldKeys = new Set<FieldKey>(PRIMARY_FIELD_KEYS.filter((fieldKey) => !fields[fieldKey]));
   const missedFieldKeys = new Set<FieldKey>();

@@ -1,9 +1,12 @@
 import type { FieldKey } from '@deckle/shared';
 import { distance } from 'fastest-levenshtein';
 import { getDomain, getDomainWithoutSuffix } from 'tldts';
-import { toComparisonForm } from './fieldValues';
+import { isPhoneField, toComparisonForm } from './fieldValues';
 import { romanizeName } from './personNames';
 import { getLatinWords } from './text/scripts';
+
+const MIN_SIMILARITY = 0.75;
+const MIN_NATIONAL_DIGIT_COUNT = 8;
 
 /** Removes the differences between ASCII spellings of one name: "Müller" and "mueller", "Satō" and "satou". */
 function simplifySpelling(word: string): string {
@@ -39,7 +42,7 @@ export function matchMailbox(name: string, mailbox: string): number {
   if (spelledWords.some((word) => word.length >= 4)) return 0.5;
   if (letters.length >= 2 && letters === initials.join('')) return 0.5;
   const spellings = [words.join(''), `${words[0]?.charAt(0)}${words.at(-1)}`];
-  return spellings.some((spelling) => getSimilarity(spelling, letters) >= 0.75) ? 0.7 : 0;
+  return spellings.some((spelling) => getSimilarity(spelling, letters) >= MIN_SIMILARITY) ? 0.7 : 0;
 }
 
 /** Returns how well `domainName`, a domain without its public suffix, spells `company`, from 0 to 1. */
@@ -49,7 +52,7 @@ export function matchDomainName(company: string, domainName: string): number {
   if (letters.length < 2 || words.length === 0) return 0;
   const prefixes = listPrefixes(words);
   if (prefixes.includes(letters)) return 1;
-  if (prefixes.some((prefix) => getSimilarity(prefix, letters) >= 0.75)) return 0.8;
+  if (prefixes.some((prefix) => getSimilarity(prefix, letters) >= MIN_SIMILARITY)) return 0.8;
   if (
     words.length > 1 &&
     words
@@ -63,9 +66,14 @@ export function matchDomainName(company: string, domainName: string): number {
   return coverage < 0.3 ? 0 : coverage * (spelledWords[0] === words[0] ? 1 : 0.6);
 }
 
-/** Returns the similarity of two values of one field, from 0 to 1. */
+/** Returns the similarity of two values of one field, from 0 to 1. A country code makes no difference. */
 export function compareValues(fieldKey: FieldKey, first: string, second: string): number {
-  return getSimilarity(toComparisonForm(fieldKey, first), toComparisonForm(fieldKey, second));
+  const [shorter = '', longer = ''] = [first, second]
+    .map((value) => toComparisonForm(fieldKey, value))
+    .sort((a, b) => a.length - b.length);
+  const isNationalForm =
+    isPhoneField(fieldKey) && shorter.length >= MIN_NATIONAL_DIGIT_COUNT && longer.endsWith(shorter.replace(/^0/, ''));
+  return isNationalForm ? 1 : getSimilarity(shorter, longer);
 }
 
 /** `similar` means that two fields nearly spell the same thing, so that one of them is probably misread. */
@@ -79,8 +87,6 @@ interface CrossCheck {
   compare: (value: string, otherValue: string) => Agreement;
 }
 
-const MIN_SIMILARITY = 0.75;
-
 function compareSpellings(spellings: string[], letters: string): Agreement {
   if (letters.length < 3) return 'unrelated';
   if (spellings.includes(letters)) return 'same';
@@ -93,9 +99,16 @@ function compareSpellings(spellings: string[], letters: string): Agreement {
 
 function compareNameWithEmail(name: string, email: string): Agreement {
   const words = getSimplifiedWords(romanizeName(name));
+  const mailboxWords = getSimplifiedWords(email.replace(/@.*/, ''));
+  // Of a name in kanji only the family name can be romanised, so the rest of the local part may be anything.
+  if (/\p{Script=Han}/u.test(name)) {
+    return words.some((word) => mailboxWords.join('').includes(word))
+      ? 'same'
+      : compareSpellings(mailboxWords, words.join(''));
+  }
   const parts = ['', ...words, ...words.map((word) => word.charAt(0))];
   const spellings = words.flatMap((word) => parts.flatMap((part) => [word + part, part + word]));
-  return compareSpellings([words.join(''), ...spellings], getSimplifiedWords(email.replace(/@.*/, '')).join(''));
+  return compareSpellings([words.join(''), ...spellings], mailboxWords.join(''));
 }
 
 /** A domain may abbreviate any word of the company but the first. */

@@ -21,7 +21,7 @@ const FORMATTERS: Partial<Record<FieldKey, (text: string) => string>> = {
   address: (text) => text.replace(/\b\d[\doO]{3,}\b/g, (number) => number.replace(/o/gi, '0')),
 };
 
-function isPhoneField(fieldKey: FieldKey): boolean {
+export function isPhoneField(fieldKey: FieldKey): boolean {
   return PHONE_FIELD_KEYS.some((key) => key === fieldKey);
 }
 

@@ -2,7 +2,8 @@ import type { FieldKey } from '@deckle/shared';
 import { UNREADABLE_CHARACTER } from '../ocr/recognition/alphabet';
 import type { FieldDrafts, Suspect } from './drafts';
 import { hasStreet, measureAddressEvidence } from './scoring/addressModel';
-import { isNotice, measureProse, type SideContext } from './scoring/features';
+import { type SideContext } from './scoring/features';
+import { isNotice, measureProse } from './scoring/textCues';
 import { getDistance, getExtent, type Extent } from './text/geometry';
 import { countMatches } from './text/scripts';
 import { measureIllegibility, type Segment } from './text/segments';
@@ -37,12 +38,26 @@ function isProminent(leftover: Leftover, { medianTextSize }: SideContext): boole
     leftover.text.split(' ').length <= MAX_NAME_WORD_COUNT &&
     measureProse(leftover) < 1 &&
     !isNotice(leftover);
-  const isUnreadable = leftover.isIllegible || leftover.text.includes(UNREADABLE_CHARACTER);
+  const isUnreadable =
+    (leftover.isIllegible && !/\d{3}/.test(leftover.text)) || leftover.text.includes(UNREADABLE_CHARACTER);
   return (isNameLike || isUnreadable) && leftover.extent.textSize >= 0.95 * medianTextSize;
 }
 
 function isLabeledAddress(leftover: Leftover, label: 'email' | 'website'): boolean {
   return startsWithTerm(leftover, label) && /\w\w\.\w/.test(leftover.text);
+}
+
+function isEmailLike(leftover: Leftover): boolean {
+  return /\w@|@\S+\.\w|[^/w]\.\S+\.(?:com?|net|org)\b/.test(leftover.text) || isLabeledAddress(leftover, 'email');
+}
+
+function isUrlLike(leftover: Leftover): boolean {
+  if (leftover.text.includes('@') || hasTerm(leftover, 'socialNetworks', 'linkServices')) return false;
+  return /ww|htt|:\/\/|\w\.(?:com?|net|org)\b/i.test(leftover.text) || isLabeledAddress(leftover, 'website');
+}
+
+function isAddressLike(leftover: Leftover): boolean {
+  return leftover.isIllegible || measureAddressEvidence(leftover) > (leftover.tokens.length > 4 ? 0 : 0.5);
 }
 
 function isNumberLike(leftover: Leftover, label: 'phone' | 'mobile'): boolean {
@@ -67,34 +82,19 @@ function listImpliedFields(
 
 /** Returns the unassigned text that resembles a field without a value, largest first. */
 export function findMissedFields(segments: Segment[], drafts: FieldDrafts, context: SideContext): Suspect[] {
-  const nameExtent = drafts.fullName && getExtent(drafts.fullName.segment);
+  const isBesideName = (extent: Extent): boolean =>
+    drafts.fullName !== undefined && getDistance(extent, getExtent(drafts.fullName.segment)) < 2;
   const tests: [FieldKey, (leftover: Leftover) => boolean][] = [
-    [
-      'email',
-      (leftover) =>
-        /\w@|@\S+\.\w|[^/w]\.\S+\.(?:com?|net|org)\b/.test(leftover.text) || isLabeledAddress(leftover, 'email'),
-    ],
-    [
-      'website',
-      (leftover) =>
-        !leftover.text.includes('@') &&
-        (/ww|htt|:\/\/|\w\.(?:com?|net|org)\b(?!\/)/i.test(leftover.text) || isLabeledAddress(leftover, 'website')),
-    ],
+    ['email', isEmailLike],
+    ['website', isUrlLike],
     ['mobile', (leftover) => isNumberLike(leftover, 'mobile')],
     ['phone', (leftover) => isNumberLike(leftover, 'phone')],
     ['fullName', (leftover) => isProminent(leftover, context) && !hasTerm(leftover, 'businessWords', 'sloganWords')],
     ['company', (leftover) => isProminent(leftover, context)],
-    [
-      'title',
-      ({ isIllegible, extent }) => isIllegible && nameExtent !== undefined && getDistance(extent, nameExtent) < 2,
-    ],
-    [
-      'address',
-      (leftover) => leftover.isIllegible || measureAddressEvidence(leftover) > (leftover.tokens.length > 4 ? 0 : 0.5),
-    ],
+    ['title', ({ isIllegible, extent }) => isIllegible && isBesideName(extent)],
+    ['address', isAddressLike],
   ];
   const leftovers = segments
-
     .map(describeLeftover)
     .sort((first, second) => second.extent.textSize - first.extent.textSize);
   const suspects = tests

@@ -11,15 +11,16 @@ const DOT = `(?:\\.|(?: ?[.,] ?)(?=${COMMON_SUFFIX}))`;
 /** The "s. " of "s. ito@example. jp", as monospaced type is read. "e. " and "m. " are labels unless other dots match. */
 const SPACED_INITIAL = '(?:(?<![\\p{L}.])(?:[^\\P{Script=Latin}em]\\. |[em]\\. (?=\\S+\\. [a-z])))';
 const EMAIL_ADDRESS = new RegExp(
-  `(?:${SPACED_INITIAL}?[\\p{Script=Latin}\\d][\\p{Script=Latin}\\d._%+'-]* ?@ ?${HOST_LABEL}(?:${DOT}${HOST_LABEL})*)`,
+  `${SPACED_INITIAL}?[\\p{Script=Latin}\\d][\\p{Script=Latin}\\d._%+'-]* ?@ ?${HOST_LABEL}(?:${DOT}${HOST_LABEL})*`,
   'giu',
 );
 const SCHEME = 'https?(?: ?[:;.] ?[/l|]{2}|:? ?/{1,2}|:) ?';
+const PATH = '(?:/[\\w./~%?=&#+-]*)?';
 const URL_PATTERN = new RegExp(
-  `(?:(?:${SCHEME}(?:www[., ] ?)?|www[.,] ?)${HOST_LABEL}(?:${DOT}${HOST_LABEL})*(?:/[\\w./~%?=&#+-]*)?)`,
+  `(?:${SCHEME}(?:www[., ] ?)?|www[.,] ?)${HOST_LABEL}(?:${DOT}${HOST_LABEL})*${PATH}`,
   'giu',
 );
-const BARE_DOMAIN = new RegExp(`(?<![@\\w.-])(?:${HOST_LABEL}(?:\\.${HOST_LABEL})+(?:/[\\w./~%?=&#+-]*)?)`, 'giu');
+const BARE_DOMAIN = new RegExp(`(?<![@\\w.-])${HOST_LABEL}(?:\\.${HOST_LABEL})+${PATH}`, 'giu');
 
 /** A capitalised label that was read without the space between it and a lower-case value. */
 const JOINED_LABELS = {

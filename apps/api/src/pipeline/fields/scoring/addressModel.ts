@@ -3,15 +3,8 @@ import { countMatches, hasCjk } from '../text/scripts';
 import { findTerms, getCoverage, hasTerm, startsWithTerm, tagText, type TaggedText } from '../vocabulary/terms';
 import { COLUMN_SEPARATOR } from './boundaries';
 import type { Candidate } from './candidates';
-import {
-  countSeparators,
-  isNotice,
-  measureProminence,
-  measureProse,
-  measureSizeChange,
-  sumCutCohesion,
-  type FieldModel,
-} from './features';
+import { countSeparators, measureProminence, measureSizeChange, sumCutCohesion, type FieldModel } from './features';
+import { isNotice, measureProse } from './textCues';
 
 const NUMERAL = '[\\d〇一二三四五六七八九十]';
 const ANY_NUMERAL = new RegExp(NUMERAL);
@@ -113,23 +106,23 @@ export const ADDRESS_MODEL: FieldModel = {
     hasRegion(candidate) ||
     hasTerm(candidate, 'streetWords', 'buildingWords') ||
     hasLabel(candidate),
-  bias: -4.5,
+  bias: -5.5,
   features: {
     label: [4, hasLabel],
     postalCode: [3, hasPostalCode],
     street: [3.5, hasStreet],
     region: [2.5, hasRegion],
-    addressParts: [3, sumPartEvidence],
+    addressParts: [4.5, sumPartEvidence],
     houseNumberOnly: [2, (candidate) => candidate.phrases.some(hasHouseNumber) && !hasStreet(candidate)],
     separators: [1.5, countSeparators],
-    columnGaps: [-2.5, ({ text }) => countMatches(text, /\t/g)],
+    columnGaps: [-3, ({ text }) => countMatches(text, /\t/g)],
     unmarkedEdges: [-1.2, countUnmarkedEdges],
     cutsInsideAddress: [-6, sumCutCohesion],
     unmarkedFirstColumn: [
       -2.5,
       ({ text }) => measureAddressEvidence(tagText(text.split(COLUMN_SEPARATOR)[0] ?? '')) === 0,
     ],
-    extraAddresses: [-7, countExtraAddresses],
+    extraAddresses: [-9, countExtraAddresses],
     notice: [-2, isNotice],
     legalForm: [-3, (candidate) => hasTerm(candidate, 'legalForms') && !/\bCO,? \d/.test(candidate.text)],
     prominence: [-2, (candidate, context) => Math.max(0, measureProminence(candidate, context) - 0.3)],

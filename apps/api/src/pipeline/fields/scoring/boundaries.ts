@@ -20,7 +20,7 @@ const SEPARATORS: Record<string, [cohesion: number, pattern: RegExp]> = {
     0.1,
     new RegExp(`(?<=[${CJK_CLASS}]) (?=[A-Za-z]{4})|(?<=[A-Za-z.]{4}) (?=[${CJK_CLASS}])`, 'gu'),
   ],
-  afterMonogram: [0.3, /(?<=^\(?[\p{L}\d]{1,2}\)?) (?=\p{Lu})|(?<=^\(?[A-Z]{1,2} ?\)) ?/gu],
+  afterMonogram: [0.3, /(?<=^\(?(?:[\p{L}\d]|[A-Z]{2})\)?) (?=\p{Lu})|(?<=^\(?[A-Z]{1,2} ?\)) ?/gu],
   punctuation: [0.3, / ?[,:;/–—] ?| (?=\()|(?<=\p{L})(?:- | -)(?=\p{L})/gu],
   spaceInCjk: [0.4, new RegExp(`(?<=[${CJK_CLASS}]) | (?=[${CJK_CLASS}〒])`, 'gu')],
   scriptChange: [0.6, new RegExp(`(?<=[${CJK_CLASS}])(?=[A-Z(])|(?<=[A-Za-z]{3})(?=[${CJK_CLASS}])|(?=〒)|・`, 'gu')],

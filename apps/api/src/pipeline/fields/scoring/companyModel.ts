@@ -16,15 +16,12 @@ import type { Candidate, Phrase } from './candidates';
 import {
   countLineBreaks,
   countSeparators,
-  hasCommonNounEnding,
-  isListItem,
-  isNotice,
   measureProminence,
-  measureProse,
   measureProximity,
   sumLinePairs,
   type FieldModel,
 } from './features';
+import { hasCommonNounEnding, isListItem, isNotice, measureProse } from './textCues';
 
 export function hasLegalForm(tagged: TaggedText): boolean {
   const hasShortForm =

@@ -3,15 +3,7 @@ import type { CardLocale } from '../locale';
 import { clampValue, getDistance, getMisalignment, getSizeRatio } from '../text/geometry';
 import { countMatches, hasCjk } from '../text/scripts';
 import { measureIllegibility } from '../text/segments';
-import {
-  endsWithTerm,
-  findTerms,
-  getCoverage,
-  hasTerm,
-  startsWithTerm,
-  tagText,
-  type TaggedText,
-} from '../vocabulary/terms';
+import { endsWithTerm, getCoverage, hasTerm, startsWithTerm, type TaggedText } from '../vocabulary/terms';
 import { COLUMN_SEPARATOR } from './boundaries';
 import type { Candidate, Phrase } from './candidates';
 
@@ -98,49 +90,6 @@ export function measureSizeChange(candidate: Candidate): number {
   return sumLinePairs(candidate, (upper, lower) =>
     clampValue((0.8 - getSizeRatio(upper.extent, lower.extent)) * 4, 0, 1),
   );
-}
-
-/** Returns how much the text reads like a sentence, from 0 to 1. */
-export function measureProse(candidate: TaggedText): number {
-  const { text } = candidate;
-  const isSentenceCase = /^\p{Lu}\S*(?: \p{Ll}\S*){2,}$/u.test(text);
-  const hasFinalPunctuation = /[!?。…]|\p{Ll}{5}\.$|^["“「]/u.test(text);
-  const particleCount = countMatches(
-    text,
-    /(?<=[\p{Script=Han}\p{Script=Katakana}ー])[のとがにはでも](?=[\p{Script=Han}\p{Script=Katakana}])/gu,
-  );
-  const cueCount =
-    findTerms(candidate, 'sloganWords').length + particleCount + Number(isSentenceCase) + Number(hasFinalPunctuation);
-  return Math.min(1, cueCount / 2);
-}
-
-/** Whether the text is a certification, opening hours, a social handle or a phone extension. */
-export function isNotice(candidate: TaggedText): boolean {
-  const isExtension = startsWithTerm(candidate, 'extension') && /^\D{1,11}\d+\)?$/.test(candidate.text);
-  return (
-    isExtension ||
-    hasTerm(candidate, 'noticeWords', 'socialNetworks') ||
-    /@|www|^[a-z]+[._][a-z]+$/.test(candidate.text)
-  );
-}
-
-/** Whether a word has an ending that is common in English and Romance nouns and rare in names. */
-export function hasCommonNounEnding({ text }: Candidate): boolean {
-  return /\p{L}{3}(?:tions?|ments?|ics|als|ware|works|ology|ities|ity|ives?|ures?|ices|ção|ções|ción|agem|dade|mentos?)(?!\p{L})/iu.test(
-    text,
-  );
-}
-
-/** Whether the text comes from a row such as "Gates · Railings · Stairs", which lists products or services. */
-export function isListItem({ phrases }: Candidate): boolean {
-  return phrases.some(({ row }) => {
-    const [firstItem = '', ...otherItems] = row.text.split(/(?<=\p{L})(?: ?[•·*、] ?| [/|\p{Pd}] |, )(?=\p{L})/u);
-    return (
-      otherItems.length >= 2 &&
-      !hasTerm(tagText(firstItem), 'titles', 'givenNames') &&
-      !hasTerm(tagText(row.text), 'postNominals', 'legalForms', 'departmentUnits')
-    );
-  });
 }
 
 /** Whether a line break falls inside a phrase, as in "Head of / Sales" and "Senior / Engineer". */

@@ -1,22 +1,20 @@
 import { matchDomainName, matchMailbox } from '../crossChecks';
 import { getNameWords, isWordOf, KANA_ONLY, romanizeName } from '../personNames';
 import { countMatches } from '../text/scripts';
-import { endsWithTerm, getCoverage, hasTerm, startsWithTerm } from '../vocabulary/terms';
+import { endsWithTerm, getCoverage, hasTerm, startsWithTerm, tagText } from '../vocabulary/terms';
+import { hasStreet } from './addressModel';
 import type { Candidate } from './candidates';
 import {
   countLineBreaks,
   countSeparators,
-  hasCommonNounEnding,
-  isListItem,
-  isNotice,
   measureProminence,
-  measureProse,
   measureProximity,
   measureSizeChange,
   type Features,
   type FieldModel,
   type SideContext,
 } from './features';
+import { hasCommonNounEnding, isListItem, isNotice, measureProse } from './textCues';
 
 const CAPITALIZED_WORD = /^(?:d['’])?\p{Lu}[\p{L}'’.-]*$|^["“(]\p{L}+["”)]$/u;
 const KANJI_NAME =
@@ -55,6 +53,10 @@ const OTHER_FIELD_FEATURES: Features<SideContext> = {
   legalForm: [-6, (candidate) => hasTerm(candidate, 'legalForms')],
   businessWord: [-3.5, (candidate) => hasTerm(candidate, 'businessWords', 'businessFunctions', 'departmentUnits')],
   titleWord: [-5, (candidate) => hasTerm(candidate, 'titles')],
+  street: [
+    -2,
+    ({ phrases }) => phrases.some(({ row, closing }) => closing.cohesion > 0 && hasStreet(tagText(row.text))),
+  ],
   placeName: [-3, (candidate) => getCoverage(candidate, 'regions', 'streetWords', 'buildingWords') > 0.6],
   prose: [-3.5, measureProse],
   commonNounEnding: [-1.5, hasCommonNounEnding],

@@ -1,22 +1,28 @@
 import { matchDomainName } from '../crossChecks';
 import { getSizeRatio } from '../text/geometry';
-import { endsWithTerm, findTerms, getCoverage, hasTerm, tagText, type TaggedText } from '../vocabulary/terms';
+import {
+  endsWithTerm,
+  findTerms,
+  getCoverage,
+  hasTerm,
+  startsWithTerm,
+  tagText,
+  type TaggedText,
+} from '../vocabulary/terms';
 import { measureAddressEvidence } from './addressModel';
 import type { Candidate } from './candidates';
 import { hasLegalForm } from './companyModel';
 import {
   countLineBreaks,
   countSeparators,
-  isListItem,
-  isNotice,
   measureProminence,
-  measureProse,
   measureProximity,
   measureSizeChange,
   type Features,
   type FieldModel,
   type SideContext,
 } from './features';
+import { isListItem, isNotice, measureProse } from './textCues';
 
 /** Endings of words for people who do something. They stand in for titles that the vocabulary lacks. */
 const AGENT_NOUN =
@@ -80,9 +86,10 @@ export const TITLE_MODEL: FieldModel = {
       1.5,
       (candidate) => getCoverage(candidate, 'titles', 'titleModifiers', 'businessFunctions', 'connectives'),
     ],
-    onlyBusinessFunctions: [
+    departmentOnly: [
       -3,
-      (candidate) => !hasTerm(candidate, 'titles') && endsWithTerm(candidate, 'businessFunctions', 'departmentUnits'),
+      (candidate) =>
+        !hasTerm(candidate, 'titles') && (hasUnit(candidate) || endsWithTerm(candidate, 'businessFunctions')),
     ],
     textAfterCjkTitle: [
       -3,
@@ -91,6 +98,7 @@ export const TITLE_MODEL: FieldModel = {
     unit: [-2.5, (candidate) => hasUnit(candidate) && (candidate.isCjk || /[,|]/.test(candidate.text))],
     translation: [-4, ({ isCjk }, { cjkText }) => !isCjk && hasTerm(cjkText, 'titles')],
     separators: [-1, countSeparators],
+    opensWithUnit: [-6, ({ phrases }) => phrases.some((phrase) => startsWithTerm(phrase, 'departmentPrefixes'))],
     rankWithScope: [4.5, isRankWithScope],
     severalTitles: [
       2,
@@ -121,6 +129,8 @@ export const DEPARTMENT_MODEL: FieldModel = {
     unitName: [6.5, isUnitName],
     translation: [-4, ({ isCjk }, { cjkText }) => !isCjk && hasUnit(cjkText)],
     cjkWithoutUnit: [-2, (candidate) => candidate.isCjk && !hasUnit(candidate)],
+    nestedUnits: [2, (candidate) => findTerms(candidate, 'departmentSuffixes').length > candidate.phrases.length],
+    opensWithUnit: [4, (candidate) => startsWithTerm(candidate, 'departmentPrefixes')],
     onlyUnitWord: [-5, (candidate) => getCoverage(candidate, 'departmentUnits') === 1],
     businessFunction: [1.5, (candidate) => hasTerm(candidate, 'businessFunctions')],
     onlyBusinessFunctions: [
