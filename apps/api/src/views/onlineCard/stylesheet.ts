@@ -39,7 +39,7 @@ dt { font-size: .75rem; font-weight: 500; color: var(--textMuted); }
 dd { white-space: pre-line; }
 dd a::after { content: ""; position: absolute; inset: 0; }
 dd a:hover, footer a { text-decoration: underline; }
-.notice { justify-items: center; margin-block: auto; text-align: center; }
+.notice { justify-items: center; margin-block: auto; text-align: center; text-wrap: balance; }
 .notice::before { content: ""; width: 112px; height: 68px; margin-bottom: 8px; rotate: -8deg;
   border: 2px dashed var(--textMuted); border-radius: 8px; }
 .notice h1 { font-size: 1.375rem; }

@@ -10,12 +10,12 @@ export function useEnsureLinking(action: () => unknown): Mutation {
   const { t } = useTranslation('experts');
   const confirm = useConfirm();
   const { showError } = useToast();
-  const { refetch } = useProfileCard();
+  const profileQuery = useProfileCard();
   const { mutateAsync: updateProfile } = useUpdateProfileCard();
   const { confirmConsent, findUnmetRequirement } = useLinkingSetup();
 
   async function ensureLinking(): Promise<boolean> {
-    const { data: profile, error } = await refetch();
+    const { data: profile, error } = profileQuery.data ? profileQuery : await profileQuery.refetch();
     if (!profile) throw error;
     const requirement = findUnmetRequirement(profile);
     if (requirement) {
