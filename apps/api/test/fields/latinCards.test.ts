@@ -129,6 +129,25 @@ test('keeps an address apart from the column beside it', () => {
   assert.equal(values.phone, '0161 496 0123');
 });
 
+test('does not take a house number of five digits for a second postal code', () => {
+  const lines = ['12500 Mill Boulevard, MS 8649', 'Dallas, Texas 75243'];
+
+  assert.equal(readCard([NAME, '', ...lines]).address, lines.join('\n'));
+});
+
+test('takes the headline of a shop card for the company, not the trades below it', () => {
+  const values = readCard([
+    { text: 'Pet Shop', size: 50 },
+    { text: 'Amigo Fiel', size: 60 },
+    'Rações e Acessórios',
+    'Clínica Veterinária',
+    '',
+    'Fone: 2683-1234',
+  ]);
+
+  assert.deepEqual(values, { company: 'Pet Shop Amigo Fiel', phone: '2683-1234' });
+});
+
 test('finds no person in the list of services on a shop card', () => {
   const values = readCard([
     { text: 'SERRALHERIA BOA VISTA', size: 60 },

@@ -9,6 +9,8 @@ export interface AssignedText {
   labeledSegment?: Segment;
   /** Uncalibrated probability that `segment` is this field, whether or not it was read correctly. */
   assignmentProbability: number;
+  /** The score of the text on its own, which is low when it won only for lack of a rival. Contacts have none. */
+  score?: number;
 }
 
 /** A field of one side before its confidence is known. */

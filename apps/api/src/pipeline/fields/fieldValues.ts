@@ -27,7 +27,10 @@ export function isPhoneField(fieldKey: FieldKey): boolean {
 
 /** Returns the stored form of the printed `text`. It may be invalid. */
 export function formatValue(fieldKey: FieldKey, text: string): string {
-  const spacedText = text.replaceAll('\t', ' ').trim();
+  const spacedText = text
+    .replaceAll('\t', ' ')
+    .replace(/(?<=[\p{sc=Latin}\d]-)\n/gu, '')
+    .trim();
   return normalizeFieldValue(fieldKey, FORMATTERS[fieldKey]?.(spacedText) ?? spacedText);
 }
 

@@ -29,7 +29,7 @@ const COUNTRY_PATTERNS: [CountryCode, RegExp][] = [
   ['US', /\b[A-Z]{2},? \d{5}(?!-\d{3}\b)\b/],
   ['GB', /\b[A-Z]{1,2}\d[A-Z\d]? \d[A-Z]{2}\b/],
   ['PT', /\b\d{4}-\d{3} \p{L}/u],
-  ['BR', /\b\d{5}-\d{3}\b|\(\d\d\) ?\d{4,5}-\d{4}|\b(?:Rua|Fone|CEP)\b/i],
+  ['BR', /\b\d{5}-\d{3}\b|\([1-9]{2}\) ?(?:\d{4}-|9 ?\d{4}[-. ])\d{4}|\b(?:Rua|Fone|CEP)\b/i],
   ['CA', /\b[A-Z]\d[A-Z] \d[A-Z]\d\b/],
   ['DE', /stra(?:ß|ss)e\b|\bGmbH\b/i],
   ['FR', /\b0[1-9](?:[ .]\d\d){4}\b/],

@@ -43,6 +43,13 @@ function isProminent(leftover: Leftover, { medianTextSize }: SideContext): boole
   return (isNameLike || isUnreadable) && leftover.extent.textSize >= 0.95 * medianTextSize;
 }
 
+/** A shop's card names nobody, so body text is suspected only if the company is missing too or there is a title. */
+function isPersonLike(leftover: Leftover, { company, title }: FieldDrafts, context: SideContext): boolean {
+  if (!isProminent(leftover, context)) return false;
+  if (!company || title || hasTerm(leftover, 'givenNames')) return true;
+  return leftover.extent.textSize > 1.2 * context.medianTextSize && !hasTerm(leftover, 'businessWords', 'sloganWords');
+}
+
 function isLabeledAddress(leftover: Leftover, label: 'email' | 'website'): boolean {
   return startsWithTerm(leftover, label) && /\w\w\.\w/.test(leftover.text);
 }
@@ -89,7 +96,7 @@ export function findMissedFields(segments: Segment[], drafts: FieldDrafts, conte
     ['website', isUrlLike],
     ['mobile', (leftover) => isNumberLike(leftover, 'mobile')],
     ['phone', (leftover) => isNumberLike(leftover, 'phone')],
-    ['fullName', (leftover) => isProminent(leftover, context) && !hasTerm(leftover, 'businessWords', 'sloganWords')],
+    ['fullName', (leftover) => isPersonLike(leftover, drafts, context)],
     ['company', (leftover) => isProminent(leftover, context)],
     ['title', ({ isIllegible, extent }) => isIllegible && isBesideName(extent)],
     ['address', isAddressLike],

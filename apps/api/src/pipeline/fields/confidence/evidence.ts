@@ -108,10 +108,7 @@ const READING_MEASURES: Measures = {
     const characters = side.rows.flatMap((row) => row.characters);
     return toScaledLogOdds(characters.reduce((sum, { confidence }) => sum + confidence, 0) / characters.length);
   },
-  endsBeforeDash: ({ draft }) => {
-    const last = draft.segment.characters.at(-1);
-    return last?.line.characters[last.characterIndex + 1]?.text === '-';
-  },
+  truncated: ({ draft }) => /-$/m.test(draft.value),
   cjk: ({ draft }) => hasCjk(draft.value),
   vertical: ({ draft }) => getExtent(draft.segment).isVertical,
   knownWords: ({ draft }) => getCoverage(tagText(draft.value), ...KNOWN_WORDS) === 1,
@@ -121,6 +118,7 @@ const READING_MEASURES: Measures = {
 const ASSIGNMENT_MEASURES: Measures = {
   ...FIELD_MEASURES,
   searchProbability: ({ draft }) => toScaledLogOdds(draft.assignmentProbability),
+  weakEvidence: ({ draft: { score = Infinity } }) => clampValue(1 - score / 3, 0, 1.5),
   neighboringLeftover: hasNeighboringLeftover,
   touchingLeftover: hasTouchingLeftover,
   latinOnCjkCard: (field) =>

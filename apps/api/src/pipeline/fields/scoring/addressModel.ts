@@ -39,7 +39,8 @@ export function hasStreet(tagged: TaggedText): boolean {
 function hasRegion(tagged: TaggedText): boolean {
   const hasStateCode = findTerms(tagged, 'stateCodes').some(
     ({ start, end }) =>
-      /^[A-Z]+$/.test(tagged.text.slice(start, end)) && /\p{L} ?[,/–-] ?$/u.test(tagged.text.slice(0, start)),
+      /^[A-Z]+$/.test(tagged.text.slice(start, end)) &&
+      /\p{L} ?[,/–-] ?$|^\p{Lu}\p{Ll}+ $/u.test(tagged.text.slice(0, start)),
   );
   return hasStateCode || hasTerm(tagged, 'regions') || countMatches(tagged.text, CJK_DISTRICT) >= 2;
 }
@@ -87,8 +88,9 @@ function sumPartEvidence({ phrases }: Candidate): number {
 
 /** Counts the lines that start a further address: a second postal code, or a second street. */
 function countExtraAddresses({ phrases }: Candidate): number {
+  // A house number of five digits looks like a postal code.
   const postalCodeCount = phrases.filter(
-    (phrase) => hasPostalCode(phrase) && !/^\d{4,5} \D+$/.test(hasStreet(phrase) ? phrase.text : ''),
+    (phrase) => hasPostalCode(phrase) && !(hasStreet(phrase) && /^\d{4,5} /.test(phrase.text)),
   ).length;
   const streetCount = phrases.filter(
     (phrase) => hasStreet(phrase) && !hasBuilding(phrase) && !hasPostalCode(phrase),

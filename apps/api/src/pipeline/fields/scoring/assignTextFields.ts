@@ -6,10 +6,10 @@ import type { CardLocale } from '../locale';
 import { getExtent, getMedian } from '../text/geometry';
 import { hasCjk } from '../text/scripts';
 import { joinSegments, sliceSegment, type Segment } from '../text/segments';
-import { getCoverage, tagText } from '../vocabulary/terms';
+import { getCoverage, hasTerm, tagText } from '../vocabulary/terms';
 import { listCandidates, type Candidate } from './candidates';
 import { TEXT_FIELD_KEYS, type SideContext } from './features';
-import { getMarginals, searchHypotheses } from './jointSearch';
+import { FIELD_MODELS, getMarginals, scoreCandidate, searchHypotheses } from './jointSearch';
 
 /** An empty field is reported as possibly missed when the other hypotheses give it at least this probability. */
 const MIN_SUSPECT_PROBABILITY = 0.12;
@@ -23,6 +23,7 @@ export function createSideContext(rows: Segment[], { email, website }: AssignedT
     domainNames: [emailDomain, website && getHostname(formatValue('website', website.segment.text))].flatMap(
       (hostname) => (hostname && !isFreeMailDomain(hostname) ? (getDomainWithoutSuffix(hostname) ?? []) : []),
     ),
+    hasTitleWord: rows.some(({ text }) => hasTerm(tagText(text), 'titles')),
     cjkText: tagText(
       rows
         .map(({ text }) => text)
@@ -44,6 +45,10 @@ export function assignTextFields(rows: Segment[], context: SideContext): { texts
   const hypotheses = searchHypotheses(listCandidates(rows), context);
   const texts: AssignedTexts = {};
   const suspects: Suspect[] = [];
+  // A card without a person is mostly advertising copy, any line of which could pass for a field.
+  const minSuspectProbability = hypotheses[0]?.selection.fullName
+    ? MIN_SUSPECT_PROBABILITY
+    : 3 * MIN_SUSPECT_PROBABILITY;
   for (const fieldKey of TEXT_FIELD_KEYS) {
     const chosen = hypotheses[0]?.selection[fieldKey];
     const marginals = getMarginals(hypotheses, fieldKey);
@@ -53,8 +58,9 @@ export function assignTextFields(rows: Segment[], context: SideContext): { texts
         segment: chosen.segment,
         labeledSegment: includeLabel(chosen),
         assignmentProbability,
+        score: scoreCandidate(FIELD_MODELS[fieldKey], chosen, context),
       };
-    } else if (1 - assignmentProbability >= MIN_SUSPECT_PROBABILITY) {
+    } else if (1 - assignmentProbability >= minSuspectProbability) {
       suspects.push(
         ...[...marginals.keys()].flatMap((candidate) => (candidate ? { fieldKey, segment: candidate.segment } : [])),
       );

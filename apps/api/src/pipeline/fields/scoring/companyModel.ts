@@ -1,6 +1,6 @@
 import { matchDomainName } from '../crossChecks';
 import { KANA_ONLY } from '../personNames';
-import { getSizeRatio } from '../text/geometry';
+import { clampValue, getSizeRatio } from '../text/geometry';
 import { hasCjk } from '../text/scripts';
 import {
   endsWithTerm,
@@ -20,6 +20,7 @@ import {
   measureProximity,
   sumLinePairs,
   type FieldModel,
+  type SideContext,
 } from './features';
 import { hasCommonNounEnding, isListItem, isNotice, measureProse } from './textCues';
 
@@ -55,7 +56,7 @@ function measureContinuation(upper: Phrase, lower: Phrase): number {
   const isRepetition = upper.tokens[0]?.text === lower.tokens[0]?.text;
   const isComplete = hasLegalForm(upper) && !isGeneric(upper) && !endsWithTerm(upper, 'connectives');
   if (isRepetition || (isComplete && !isLegalForm(lower)) || isTagline(lower)) return -1;
-  if (isGeneric(upper) || isGeneric(lower)) return 1;
+  if (isGeneric(upper) !== isGeneric(lower) || isLegalForm(lower)) return 1;
   const isSameSize = getSizeRatio(upper.extent, lower.extent) > 0.8;
   const isUpperCase = !/[\p{Ll}\p{Lo}\d]/u.test(upper.text + lower.text);
   const hasDescriptor = hasLegalForm(lower) || hasTerm(lower, 'businessWords');
@@ -84,6 +85,16 @@ function measureBestMatch({ text, isCjk }: Candidate, names: string[]): number {
   return isCjk ? 0 : Math.max(0, ...names.map((name) => matchDomainName(text, name)));
 }
 
+/** Returns how clearly the text is a company's name, from 0.4 to 1, so that a list of trades gains nothing by length. */
+function measureAnchor(candidate: Candidate, context: SideContext): number {
+  if (hasLegalForm(candidate)) return 1;
+  const evidence = Math.max(
+    measureBestMatch(candidate, context.domainNames),
+    2 * measureProminence(candidate, context),
+  );
+  return clampValue(evidence, 0.4, candidate.phrases.length > 2 ? 0.7 : 1);
+}
+
 export const COMPANY_MODEL: FieldModel = {
   isEligible: ({ phrases }) => phrases.length <= 4,
   bias: -1.2,
@@ -103,7 +114,7 @@ export const COMPANY_MODEL: FieldModel = {
       2,
       (candidate, { mailboxes, domainNames }) => domainNames.length === 0 && measureBestMatch(candidate, mailboxes),
     ],
-    prominence: [1.5, measureProminence],
+    prominence: [2.2, measureProminence],
     translation: [
       -7,
       ({ isCjk }, { cjkText }) => !isCjk && findTerms(cjkText, 'legalForms').some(({ text }) => hasCjk(text)),
@@ -120,19 +131,22 @@ export const COMPANY_MODEL: FieldModel = {
       -4,
       (candidate) => hasTerm(candidate, 'departmentUnits') || endsWithTerm(candidate, 'departmentSuffixes'),
     ],
-    address: [-4, (candidate) => candidate.phrases.some((phrase) => measureAddressEvidence(phrase) === 1)],
+    address: [-6, (candidate) => candidate.phrases.some((phrase) => measureAddressEvidence(phrase) === 1)],
     placeName: [-2, (candidate) => getCoverage(candidate, 'regions', 'stateCodes') === 1],
     digits: [-2, ({ text }) => /\d\d/.test(text)],
     noLetters: [-6, ({ text }) => !/\p{L}/u.test(text)],
     prose: [-4, measureProse],
     commonNounEnding: [0.5, hasCommonNounEnding],
-    listItem: [-2.5, isListItem],
+    listItem: [-5, isListItem],
     notice: [-6, isNotice],
     separators: [-2.5, countSeparators],
     wordMark: [-4, hasWordMark],
     leadingInitials: [-4, hasLeadingInitials],
     lineBreaks: [-2.5, countLineBreaks],
-    continuedName: [5.5, (candidate) => sumLinePairs(candidate, measureContinuation)],
+    continuedName: [
+      6,
+      (candidate, context) => measureAnchor(candidate, context) * sumLinePairs(candidate, measureContinuation),
+    ],
     tooLong: [-0.7, ({ tokens, isCjk }) => Math.max(0, tokens.length - (isCjk ? 22 : 6))],
   },
   relations: {

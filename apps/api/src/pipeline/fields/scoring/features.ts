@@ -27,6 +27,7 @@ export interface SideContext extends CardLocale {
   mailboxes: string[];
   /** Domains without their public suffix, free-mail domains excluded. */
   domainNames: string[];
+  hasTitleWord: boolean;
   /** The rows that have CJK text. */
   cjkText: TaggedText;
   medianTextSize: number;
@@ -93,9 +94,9 @@ export function measureSizeChange(candidate: Candidate): number {
 }
 
 /** Whether a line break falls inside a phrase, as in "Head of / Sales" and "Senior / Engineer". */
-function isWrapped({ phrases: [first, second] }: Candidate): boolean {
-  if (!first || !second) return false;
+function isWrapped(first: Phrase, second: Phrase): boolean {
   return (
+    first.text.endsWith('-') ||
     endsWithTerm(first, 'connectives') ||
     startsWithTerm(second, 'connectives') ||
     getCoverage(first, 'titleModifiers') === 1
@@ -110,7 +111,7 @@ export const COMMON_FEATURES: Features<SideContext> = {
     (candidate) =>
       sumLinePairs(candidate, (upper, lower) => clampValue(getMisalignment(upper.extent, lower.extent) - 1, 0, 1)),
   ],
-  wrapped: [3.5, isWrapped],
+  wrapped: [3.5, (candidate) => sumLinePairs(candidate, (upper, lower) => Number(isWrapped(upper, lower)))],
   danglingConnective: [
     -3,
     (candidate) => endsWithTerm(candidate, 'connectives') && !hasTerm(candidate, 'stateCodes', 'postNominals'),

@@ -61,12 +61,16 @@ function selectBest<Item extends { score: number }>(items: Item[], maxCount: num
   return best.filter(({ score }) => score > (best[0]?.score ?? 0) - MAX_SCORE_DEFICIT);
 }
 
+export function scoreCandidate(model: FieldModel, candidate: Candidate, context: SideContext): number {
+  return model.bias + sumFeatures(model.features, candidate, context);
+}
+
 function rankOptions(options: Option[], model: FieldModel, context: SideContext): Option[] {
   const scoredOptions = options
     .filter(({ candidate }) => model.isEligible(candidate, context))
     .map(({ candidate, score }) => ({
       candidate,
-      score: score + model.bias + sumFeatures(model.features, candidate, context),
+      score: score + scoreCandidate(model, candidate, context),
     }));
   return selectBest(scoredOptions, CANDIDATES_PER_FIELD).filter(({ score }) => score > MIN_CANDIDATE_SCORE);
 }

@@ -2,8 +2,8 @@ import { matchDomainName, matchMailbox } from '../crossChecks';
 import { getNameWords, isWordOf, KANA_ONLY, romanizeName } from '../personNames';
 import { countMatches } from '../text/scripts';
 import { endsWithTerm, getCoverage, hasTerm, startsWithTerm, tagText } from '../vocabulary/terms';
-import { hasStreet } from './addressModel';
-import type { Candidate } from './candidates';
+import { hasPostalCode, hasStreet } from './addressModel';
+import type { Candidate, Phrase } from './candidates';
 import {
   countLineBreaks,
   countSeparators,
@@ -46,6 +46,11 @@ function measureMailboxMatch({ text }: Candidate, { mailboxes }: SideContext): n
   return Math.max(0, ...mailboxes.map((mailbox) => matchMailbox(romanizeName(text), mailbox)));
 }
 
+function isInAddressLine({ row, text }: Phrase): boolean {
+  const column = tagText(row.text.split('\t').find((columnText) => columnText.includes(text)) ?? '');
+  return hasStreet(column) || hasPostalCode(column);
+}
+
 /** Evidence that text is something other than a person's name, in any script. */
 const OTHER_FIELD_FEATURES: Features<SideContext> = {
   digits: [-4, ({ text }) => /\d/.test(text)],
@@ -53,10 +58,7 @@ const OTHER_FIELD_FEATURES: Features<SideContext> = {
   legalForm: [-6, (candidate) => hasTerm(candidate, 'legalForms')],
   businessWord: [-3.5, (candidate) => hasTerm(candidate, 'businessWords', 'businessFunctions', 'departmentUnits')],
   titleWord: [-5, (candidate) => hasTerm(candidate, 'titles')],
-  street: [
-    -2,
-    ({ phrases }) => phrases.some(({ row, closing }) => closing.cohesion > 0 && hasStreet(tagText(row.text))),
-  ],
+  inAddressLine: [-3.5, ({ phrases }) => phrases.some(isInAddressLine)],
   placeName: [-3, (candidate) => getCoverage(candidate, 'regions', 'streetWords', 'buildingWords') > 0.6],
   prose: [-3.5, measureProse],
   commonNounEnding: [-1.5, hasCommonNounEnding],
@@ -89,6 +91,12 @@ export const NAME_MODEL: FieldModel = {
       -2,
       ({ text }, { domainNames }) => Math.max(0, ...domainNames.map((name) => matchDomainName(text, name))),
     ],
+    furigana: [
+      -6,
+      (candidate, context) => KANA_ONLY.test(candidate.text) && measureProminence(candidate, context) < 0.2,
+    ],
+    noTitleOnCard: [-2, (_candidate, { hasTitleWord }) => !hasTitleWord],
+    monogram: [-5, ({ text }) => /^[A-Z]{1,2}[\t\n]/.test(text)],
     prominence: [2.5, measureProminence],
     largestText: [1, ({ extent }, { maxTextSize }) => extent.textSize > 0.9 * maxTextSize],
     latinOnCjkCard: [-2, ({ isCjk }, { language }) => !isCjk && language !== 'en'],
@@ -96,7 +104,7 @@ export const NAME_MODEL: FieldModel = {
     twoScripts: [-3, ({ isCjk, text }) => isCjk && /[A-Za-z]{2}/.test(text)],
     departmentSuffix: [-3, (candidate) => endsWithTerm(candidate, 'departmentSuffixes')],
     separators: [-3, (candidate) => !hasCjkNameShape(candidate) && countSeparators(candidate)],
-    letterSpacing: [1.8, (candidate) => hasCjkNameShape(candidate) && countSeparators(candidate)],
+    letterSpacing: [2.5, (candidate) => hasCjkNameShape(candidate) && countSeparators(candidate)],
     longKanjiName: [-2, ({ text }) => countMatches(text, /\p{Script=Han}/gu) > 5],
     lineBreaks: [-2.5, countLineBreaks],
     wrappedHeadline: [

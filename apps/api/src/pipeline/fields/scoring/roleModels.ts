@@ -131,6 +131,10 @@ export const DEPARTMENT_MODEL: FieldModel = {
     cjkWithoutUnit: [-2, (candidate) => candidate.isCjk && !hasUnit(candidate)],
     nestedUnits: [2, (candidate) => findTerms(candidate, 'departmentSuffixes').length > candidate.phrases.length],
     opensWithUnit: [4, (candidate) => startsWithTerm(candidate, 'departmentPrefixes')],
+    endsWithTitle: [
+      -3,
+      (candidate) => endsWithTerm(candidate, 'titles') && !startsWithTerm(candidate, 'departmentPrefixes'),
+    ],
     onlyUnitWord: [-5, (candidate) => getCoverage(candidate, 'departmentUnits') === 1],
     businessFunction: [1.5, (candidate) => hasTerm(candidate, 'businessFunctions')],
     onlyBusinessFunctions: [

@@ -6,6 +6,7 @@ const SENTENCE_CASE = /^\p{Lu}\S*(?: \p{Ll}\S*){2,}$/gu;
 const SENTENCE_PUNCTUATION = /[!?。…]|\p{Ll}{5}\.$|^["“「]/gu;
 const JAPANESE_PARTICLE = /(?<=[\p{sc=Han}\p{sc=Katakana}ー])[のとがにはでも](?=[\p{sc=Han}\p{sc=Katakana}])/gu;
 const HANDLE_OR_URL = /@|www|^[a-z]+[._][a-z]+$/;
+const TIME_OF_DAY = /\b\d\d?(?::\d\d|[ap]m)\b/;
 const COMMON_NOUN_ENDING =
   /\p{L}{3}(?:tions?|ments?|ics|als|ware|works|ology|ities|ity|ives?|ures?|ices|ção|ções|ción|agem|dade)(?!\p{L})/iu;
 const LIST_SEPARATOR = /(?<=\p{L})(?: ?[•·*、] ?| [/|\p{Pd}] |, )(?=\p{L})/u;
@@ -22,7 +23,11 @@ export function measureProse(tagged: TaggedText): number {
 /** Whether the text is a certification, opening hours, a social handle or a phone extension. */
 export function isNotice(tagged: TaggedText): boolean {
   const isExtension = startsWithTerm(tagged, 'extension') && /^\D{1,11}\d+\)?$/.test(tagged.text);
-  return isExtension || hasTerm(tagged, 'noticeWords', 'socialNetworks') || HANDLE_OR_URL.test(tagged.text);
+  return (
+    isExtension ||
+    hasTerm(tagged, 'noticeWords', 'socialNetworks') ||
+    [HANDLE_OR_URL, TIME_OF_DAY].some((pattern) => pattern.test(tagged.text))
+  );
 }
 
 /** Whether a word has an ending that is common in English and Romance nouns and rare in names. */

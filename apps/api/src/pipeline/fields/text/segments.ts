@@ -20,7 +20,7 @@ export interface Segment {
 const CONTENT_CLASS = `\\p{L}\\p{N}${UNREADABLE_CHARACTER}`;
 const CONTENT = new RegExp(`[${CONTENT_CLASS}]`, 'u');
 const TRIMMED_TEXT = new RegExp(
-  `(?=[${CONTENT_CLASS}${ICON_CLASS}(+#@&〒"“「]).*[${CONTENT_CLASS}).!?+&®"”」。]`,
+  `(?=[${CONTENT_CLASS}${ICON_CLASS}(+#@&〒"“「]).*[${CONTENT_CLASS}).!?+&®"”」。](?:-$)?`,
   'su',
 );
 
@@ -35,7 +35,7 @@ export function sliceSegment(segment: Segment, start: number, end?: number): Seg
   return { text: segment.text.slice(start, end), characters: segment.characters.slice(start, end) };
 }
 
-/** Removes white space, bullets and separators from both ends. */
+/** Removes white space, bullets and separators from both ends, but not the hyphen at a line break. */
 export function trimSegment(segment: Segment): Segment {
   const { 0: text = '', index = 0 } = TRIMMED_TEXT.exec(segment.text) ?? {};
   return sliceSegment(segment, index, index + text.length);
