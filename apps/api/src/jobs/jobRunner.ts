@@ -4,6 +4,7 @@ import {
   deleteJob,
   enqueueJob,
   extendJobLease,
+  hasDueJob,
   leaseNextJob,
   scheduleJobRetry,
   scheduleNextRun,
@@ -97,7 +98,9 @@ export async function startJobRunner(context: ServiceContext, handlers: JobHandl
     };
     while (!isStopping) {
       try {
-        if (!(await runNextJob(context, handlers, queue, superviseJob))) await setTimeout(POLL_INTERVAL_MS);
+        const hasRunJob =
+          (await hasDueJob(context, queue)) && (await runNextJob(context, handlers, queue, superviseJob));
+        if (!hasRunJob) await setTimeout(POLL_INTERVAL_MS);
       } catch (error) {
         reportError(context, error, 'The job queue is unreachable', { queue });
         await setTimeout(SECOND_MS);

@@ -48,6 +48,16 @@ export async function enqueueJob<Payload>(
     .execute();
 }
 
+/** Costs an idle worker one statement per poll, where `leaseNextJob` would cost a transaction. */
+export async function hasDueJob(store: Store, queue: QueueName): Promise<boolean> {
+  const query = store.db
+    .selectFrom('jobs')
+    .select('id')
+    .where('queue', '=', queue)
+    .where('runAt', '<=', store.getNow());
+  return (await query.limit(1).executeTakeFirst()) !== undefined;
+}
+
 /** Leases the job of `queue` that has been due longest. A job whose lease has expired is due again. */
 export async function leaseNextJob(store: Store, queue: QueueName, leaseMs: number): Promise<LeasedJob | undefined> {
   return runTransaction(store, async ({ db }) => {
