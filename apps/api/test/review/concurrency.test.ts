@@ -104,7 +104,8 @@ function createSimulation({ owner, operators, cardIds, tasksById }) {
 
   async function answerLease(lease, answer) {
     if (!lease) return;
-    lease.answeredAt = now;
+    for (const other of pastLeases)
+      if (other.operator === lease.operator && other.task.id === lease.task.id) other.answeredAt = now;
     assertStatus(await lease.operator.sendAnswer(lease.task, answer), 204, 404);
   }
 

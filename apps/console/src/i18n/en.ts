@@ -1,3 +1,5 @@
+import { FIELD_LABELS } from '@deckle/shared';
+
 export const en = {
   appName: 'Deckle Console',
   languageName: 'English',
@@ -5,20 +7,7 @@ export const en = {
   offline: "Can't connect. Check your connection.",
   retry: 'Retry',
   cancel: 'Cancel',
-  fields: {
-    fullName: 'Name',
-    company: 'Company',
-    department: 'Department',
-    title: 'Job title',
-    phone: 'Phone',
-    mobile: 'Mobile',
-    email: 'E-mail',
-    address: 'Address',
-    website: 'Website',
-    fax: 'Fax',
-    nameReading: 'Name reading',
-    companyReading: 'Company reading',
-  },
+  fields: FIELD_LABELS.en,
   session: {
     title: 'Staff sign-in',
     introduction: 'For operators and supervisors. Your administrator creates and resets accounts.',

@@ -1,3 +1,4 @@
+import { FIELD_LABELS } from '@deckle/shared';
 import type { en } from './en';
 
 export const ja: typeof en = {
@@ -7,20 +8,7 @@ export const ja: typeof en = {
   offline: '接続できません。ネットワークを確認してください。',
   retry: '再試行',
   cancel: 'キャンセル',
-  fields: {
-    fullName: '氏名',
-    company: '会社名',
-    department: '部署',
-    title: '役職',
-    phone: '電話',
-    mobile: '携帯電話',
-    email: 'メールアドレス',
-    address: '住所',
-    website: 'ウェブサイト',
-    fax: 'FAX',
-    nameReading: '氏名のふりがな',
-    companyReading: '会社名のふりがな',
-  },
+  fields: FIELD_LABELS.ja,
   session: {
     title: 'スタッフ用サインイン',
     introduction: 'オペレーターとスーパーバイザー専用です。アカウントの作成と再設定は管理者に依頼してください。',

@@ -1,6 +1,6 @@
 import { foldCharacters, isValidFieldValue, normalizeFieldValue, type FieldKey } from '@deckle/shared';
 import { distance } from 'fastest-levenshtein';
-import { CJK_CLASS, countMatches } from '../fields/text/scripts';
+import { CJK_CLASS } from '../fields/text/scripts';
 import { createSegment, getSpans, type SourceCharacter } from '../fields/text/segments';
 import { UNREADABLE_CHARACTER } from '../ocr/recognition/alphabet';
 import type { RecognizedSide } from '../types';
@@ -9,7 +9,6 @@ import { listSpanCharacters } from './spans';
 import type { Fragment, FragmentText, Partition, PartitionRange, ReviewCandidate } from './types';
 
 const TRAILING_MARK = /[@._/,·・-]$/;
-const PUNCTUATION = /\p{P}/gu;
 const URL_SCHEME = /^https?:\/\//i;
 const INSIGNIFICANT_SPACE = new RegExp(`(?<=[${CJK_CLASS}\\p{P}\\p{S}]) | (?=[${CJK_CLASS}\\p{P}\\p{S}])`, 'gu');
 
@@ -88,9 +87,10 @@ export function cutFragments(
 
 /** Appends the punctuation mark that ends the fragment `ocrText` if `answerText` has left it out. */
 export function restoreTrailingMark(ocrText: string, answerText: string): string {
+  const mark = TRAILING_MARK.exec(ocrText)?.[0];
   const isOmitted =
-    !TRAILING_MARK.test(answerText) && countMatches(answerText, PUNCTUATION) < countMatches(ocrText, PUNCTUATION);
-  return isOmitted ? answerText + (TRAILING_MARK.exec(ocrText)?.[0] ?? '') : answerText;
+    mark && !TRAILING_MARK.test(answerText) && answerText.split(mark).length < ocrText.split(mark).length;
+  return isOmitted ? answerText + mark : answerText;
 }
 
 /** Returns the value of `fieldKey` that `fragments` spell, or `undefined` if it breaks that field's rule. */

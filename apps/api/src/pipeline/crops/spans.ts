@@ -1,4 +1,5 @@
 import { createSegment, getBoxes, type SourceCharacter } from '../fields/text/segments';
+import { estimateTextSize } from '../fields/text/textSize';
 import type { Box, RecognizedSide, TextSpan } from '../types';
 
 /** Returns the characters of those `spans` that lie on `side`, without white space. */
@@ -6,8 +7,9 @@ export function listSpanCharacters({ side, lines }: RecognizedSide, spans: TextS
   return spans.flatMap(({ lineIndex, startIndex, endIndex, ...span }) => {
     const line = lines[lineIndex];
     if (!line || span.side !== side) return [];
+    const textSize = estimateTextSize(line);
     return line.characters
-      .map((character, characterIndex) => ({ ...character, line, lineIndex, characterIndex }))
+      .map((character, characterIndex) => ({ ...character, line, lineIndex, characterIndex, textSize }))
       .slice(startIndex, endIndex)
       .filter(({ text }) => text.trim() !== '');
   });

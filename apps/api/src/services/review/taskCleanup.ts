@@ -30,7 +30,10 @@ export async function deleteObsoleteTasks(
   previous: StoredCard,
   card: StoredCard,
 ): Promise<void> {
-  if (!FIELD_KEYS.some((fieldKey) => isPending(previous, fieldKey) && !isPending(card, fieldKey))) return;
+  const settlesField = FIELD_KEYS.some((fieldKey) => isPending(previous, fieldKey) && !isPending(card, fieldKey));
+  // The write that opens a review can settle its fields at once, by linking the card to a member.
+  const endsRecognition = previous.status === 'processing' && card.status !== 'processing';
+  if (!settlesField && !endsRecognition) return;
   const tasks = await listCardTasks(transaction, card.id);
   await deleteTasks(
     transaction,
