@@ -56,8 +56,9 @@ export function BatchMemoChip({ value, onChange }: OptionProps): ReactElement {
   return (
     <>
       <Chip
-        label={value ? t('memo.label', { text: value }) : t('memo.add')}
-        icon={value ? 'document-text' : 'document-text-outline'}
+        label={t('memo.field')}
+        accessibilityLabel={value ? t('memo.label', { text: value }) : t('memo.add')}
+        icon={value ? 'checkmark-circle' : 'document-text-outline'}
         onPress={() => setIsOpen(true)}
       />
       <Dialog
