@@ -78,6 +78,11 @@ export function createJapaneseTextGenerator(nouns: JapaneseNouns): (isVertical: 
   };
 }
 
+/** Draws from the forms of one kanji that differ by a stroke or two, and that people insist on in their names. */
+export function drawVariantKanji(): string {
+  return drawString('高髙高髙崎﨑崎﨑吉𠮷吉𠮷吉𠮷吉𠮷徳德濱濵邊邉斉斎齊齋柳栁瀬瀨富冨恵惠館舘', 5, 9);
+}
+
 export function drawChineseText(): string {
   const { person, location } = drawBoolean(0.7) ? fakerZH_CN : fakerZH_TW;
   return drawWeighted([

@@ -5,7 +5,7 @@ import { parseArgs } from 'node:util';
 import { ALPHABET, findClassIndex, UNREADABLE_CHARACTER } from '../apps/api/src/pipeline/ocr/recognition/alphabet';
 import { loadBackbone } from '../apps/api/src/pipeline/ocr/recognition/backbone';
 import { normalizeStrip } from '../apps/api/src/pipeline/ocr/recognition/lineStrip';
-import { createCoverageTextGenerator, createJapaneseTextGenerator, drawChineseText } from './cjkText';
+import { createCoverageTextGenerator, createJapaneseTextGenerator, drawChineseText, drawVariantKanji } from './cjkText';
 import { drawFont, listFonts, listIcons, registerFont } from './fonts';
 import { listHanCharacters, readJapaneseNouns, type HanCharacter } from './hanCharacters';
 import { drawContactText, drawLatinText, drawUnreadableText } from './latinText';
@@ -45,7 +45,8 @@ function createHanTextGenerator(isIncluded: (character: HanCharacter) => boolean
 /** Each of the 7,500 Han classes needs more examples than ordinary lines give it. */
 function drawHanLine(): LineSpecification | undefined {
   const isJapanese = drawBoolean(0.65);
-  const text = isJapanese ? drawKanjiText() + drawCommonKanjiText() : drawHanziText() + drawHanziText();
+  const drawJapanese = (): string => (drawBoolean(0.2) ? drawVariantKanji() : drawKanjiText() + drawCommonKanjiText());
+  const text = isJapanese ? drawJapanese() : drawHanziText() + drawHanziText();
   const font = drawFont(cjkFonts, text);
   const isVertical = isJapanese && drawBoolean(0.3);
   return font && { text, prefix: '', fontName: registerFont(font.path), isVertical, isUpsideDown: false };

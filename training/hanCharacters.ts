@@ -53,7 +53,7 @@ export function listHanCharacters(shareDirectory: string, nouns: JapaneseNouns, 
   return [...readUnihanProperties(shareDirectory)]
     .map(([character, { kJoyoKanji, kJinmeiyoKanji, kTGH, kGB0, kGB1, kBigFive, kFrequency }]) => {
       const nounCount = nounCounts.get(character) ?? 0;
-      const listedCount = kJoyoKanji || NAME_VARIANTS.includes(character) ? 30 : kJinmeiyoKanji ? 2 : 0;
+      const listedCount = NAME_VARIANTS.includes(character) ? 400 : kJoyoKanji ? 30 : kJinmeiyoKanji ? 2 : 0;
       const standardRank = Number(kTGH?.split(':')[1] ?? Infinity);
       const isCommonSimplified = standardRank <= 3500 || Number(kGB0) < 5600;
       const isCommonTraditional = kBigFive !== undefined && kBigFive < 'C680' && Number(kGB1) < 5600;

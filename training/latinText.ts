@@ -66,6 +66,8 @@ function drawPhrase(faker: Faker): string {
     [3, () => location.streetAddress(drawBoolean(0.3))],
     [2, () => `${location.city()} ${drawDigits(drawChoice('#####;####-###;####;### ###'))}`],
     [1.5, () => faker.helpers.replaceSymbols(drawCode())],
+    [0.4, () => drawChoice("de l';de l’;d’;L';O’;D'") + person.lastName()],
+    [0.8, () => person.fullName().replace('i', 'í')],
     [0.3, () => `#${drawDigits('##-##')}`],
     [1.5, () => faker.commerce.productName()],
     [0.5, () => drawString(`${PRINTABLE_ASCII}©€£¥ßıİ`, 4, 12)],

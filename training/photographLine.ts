@@ -10,8 +10,8 @@ const NOISE = Float32Array.from({ length: 65_537 }, () => drawNumber(-1, 1) + dr
 function printInk({ data, width }: InkMask): Uint8Array {
   const gamma = Math.exp(drawNumber(-0.8, 0.6));
   const coverages = Float32Array.from({ length: 256 }, (_, level) => 255 * (level / 255) ** gamma);
-  if (!drawBoolean(0.1)) return data.map((level) => coverages[level]!);
-  const [frequency, depth] = [drawNumber(0.7, 1.6), drawNumber(0.2, 0.5)];
+  if (!drawBoolean(0.14)) return data.map((level) => coverages[level]!);
+  const [frequency, depth] = [drawNumber(0.55, 1.4), drawNumber(0.25, 0.5)];
   return data.map((level, index) => {
     const screen = Math.sin(frequency * (index % width)) * Math.sin(frequency * Math.floor(index / width));
     return coverages[level]! * (1 - depth + depth * screen);

@@ -34,7 +34,11 @@ export function drawString(characters: string, minLength: number, maxLength: num
   return faker.string.fromCharacters([...characters], { min: minLength, max: maxLength });
 }
 
-/** Replaces each `#` of `pattern` with a digit. */
+/** Replaces each `#` of `pattern` with a digit. Repeated digits, which CTC tends to merge, get extra weight. */
 export function drawDigits(pattern: string): string {
-  return pattern.replaceAll('#', () => String(drawInteger(0, 9)));
+  let digit = drawInteger(0, 9);
+  return pattern.replaceAll('#', () => {
+    if (drawBoolean(0.8)) digit = drawInteger(0, 9);
+    return String(digit);
+  });
 }

@@ -129,6 +129,7 @@ def run_training() -> None:
     parser.add_argument("--shard-directory", type=Path, default=Path(".data/training"))
     parser.add_argument("--model-directory", type=Path, default=Path("apps/api/models"))
     parser.add_argument("--epoch-count", type=int, default=4)
+    parser.add_argument("--resume", action="store_true", help="start from the weights of the previous run")
     arguments = parser.parse_args()
     random.seed(0)
     torch.manual_seed(0)
@@ -137,8 +138,11 @@ def run_training() -> None:
     training_lines, _ = shards.read_lines(arguments.shard_directory, "shard")
     sample_features = torch.cat([shards.stack_features([line]) for line in training_lines[:500]])
     head = SequenceHead(shards.read_classes(arguments.shard_directory)["alphabet"], sample_features[:, 0])
+    checkpoint_path = arguments.shard_directory / "sequence-head.pt"
+    if arguments.resume:
+        head.load_state_dict(torch.load(checkpoint_path))
     train_head(head, arguments.shard_directory, arguments.epoch_count)
-    torch.save(head.state_dict(), arguments.shard_directory / "sequence-head.pt")
+    torch.save(head.state_dict(), checkpoint_path)
     torch.onnx.export(
         head,
         sample_features[:20],

@@ -30,6 +30,10 @@ export function resizeImage(image: RasterImage, { width, height }: Size): Promis
   return readRaster(openRaster(image).resize(width, height, { fit: 'fill', kernel: 'cubic' }));
 }
 
+export function blurImage(image: RasterImage, sigma: number): Promise<RasterImage> {
+  return readRaster(openRaster(image).blur({ sigma, minAmplitude: 0.1 }));
+}
+
 export async function rotateImage(image: RasterImage, clockwiseDegrees: number): Promise<RasterImage> {
   return clockwiseDegrees === 0 ? image : readRaster(openRaster(image).rotate(clockwiseDegrees));
 }

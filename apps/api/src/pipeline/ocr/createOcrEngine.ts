@@ -1,7 +1,7 @@
 import { rotateImage } from '../image/raster';
 import { traceStage } from '../traceStage';
 import type { OcrEngine, OcrPage, RasterImage } from '../types';
-import { addAnnotations } from './addAnnotations';
+import { addMissedText } from './addMissedText';
 import { fitRegionToInk } from './detection/fitRegionToInk';
 import { mergeRegions, removeCoveredRegions } from './detection/mergeRegions';
 import { loadTextDetector } from './detection/textDetector';
@@ -9,16 +9,13 @@ import { getRegionQuad, type TextRegion } from './detection/textRegion';
 import { findRotation, selectVotingRegions } from './findRotation';
 import { loadBackbone } from './recognition/backbone';
 import { decodeLine, type DecodedLine } from './recognition/decodeLine';
+import { chooseSecondFraming, FIRST_FRAMING } from './recognition/framing';
 import { loadHanClassifier } from './recognition/hanClassifier';
-import { loadLineReader, type Framing, type LinePass } from './recognition/lineReader';
+import { loadLineReader, type LinePass } from './recognition/lineReader';
 import { resolveLines } from './recognition/resolveLines';
 
 const LOCATION_PIXEL_COUNT = 120_000;
-const DETECTION_PIXEL_COUNT = 380_000;
-const FIRST_FRAMING: Framing = { inkHeight: 30, stretch: 1, endMargin: 0.3 };
-const SECOND_FRAMING: Framing = { inkHeight: 34, stretch: 1.1, endMargin: 0.4 };
-/** A line whose best reading is less probable than this is read again. */
-const SECOND_PASS_THRESHOLD = 0.7;
+const DETECTION_PIXEL_COUNT = 300_000;
 
 interface Page {
   image: RasterImage;
@@ -47,9 +44,8 @@ export async function createOcrEngine(): Promise<OcrEngine> {
   async function recognizeLine({ image, firstPasses }: Page, region: TextRegion): Promise<DecodedLine> {
     const firstPass = firstPasses.get(region) ?? (await runFirstPass(image, region));
     const passes = [firstPass];
-    if ((firstPass.readings[0]?.probability ?? 0) < SECOND_PASS_THRESHOLD) {
-      passes.push(await traceStage('reread', () => reader.readLine(image, region, SECOND_FRAMING)));
-    }
+    const framing = chooseSecondFraming(firstPass.readings[0], firstPass.frameCount);
+    if (framing) passes.push(await traceStage('reread', () => reader.readLine(image, region, framing)));
     return traceStage('combine', () => decodeLine(region, passes, hanClassifier));
   }
 
@@ -61,7 +57,7 @@ export async function createOcrEngine(): Promise<OcrEngine> {
     if (rotation !== 0) page = await traceStage('detect', async () => detectPage(await rotateImage(image, rotation)));
     const detectedLines: DecodedLine[] = [];
     for (const region of page.regions) detectedLines.push(await recognizeLine(page, region));
-    const lines = await addAnnotations(page.image, detectedLines, (region) => recognizeLine(page, region));
+    const lines = await addMissedText(page.image, detectedLines, (region) => recognizeLine(page, region));
     return { rotation, lines: resolveLines(lines).sort((first, second) => first.box.top - second.box.top) };
   }
 

@@ -1,7 +1,7 @@
 import { warpQuad } from '../../image/raster';
 import type { RasterImage } from '../../types';
 import { findInkRuns, type InkRun } from './findInkRuns';
-import { getRegionQuad, resizeRegion, type TextRegion } from './textRegion';
+import { getRegionQuad, isColumn, resizeRegion, type TextRegion } from './textRegion';
 
 const ROW_COUNT = 48;
 const MAX_COLUMN_COUNT = 400;
@@ -11,6 +11,8 @@ const MIN_INK_LEVEL = 0.09;
 /** How far an end may move, and the widest gap that it may cross, in units of the line's thickness. */
 const END_REACH = 1.5;
 const MAX_END_GAP = 0.25;
+/** In a column, 一 is one thin stroke in the middle of its square. */
+const MAX_COLUMN_END_GAP = 0.95;
 
 /** Returns, for each row, the mean step between neighbouring pixels. Weak steps, which are noise, count less. */
 function measureRowActivity({ data, width, height }: RasterImage): number[] {
@@ -53,10 +55,13 @@ function fitThickness(image: RasterImage, region: TextRegion): TextRegion {
 }
 
 /** Follows `runs`, which are in ascending order, outwards from the region's end for as long as they are close. */
-function findEnd(runs: InkRun[], { length, thickness }: TextRegion): number {
+function findEnd(runs: InkRun[], region: TextRegion): number {
+  const { length, thickness } = region;
+  const getMaxGap = ({ start, end }: InkRun): number =>
+    thickness * (isColumn(region) && end - start < 0.3 * thickness ? MAX_COLUMN_END_GAP : MAX_END_GAP);
   const lastIndex = runs.findLastIndex(({ start }) => start < length / 2);
   let end = runs[lastIndex]?.end ?? length / 2;
-  for (const run of runs.slice(lastIndex + 1)) if (run.start - end < MAX_END_GAP * thickness) end = run.end;
+  for (const run of runs.slice(lastIndex + 1)) if (run.start - end < getMaxGap(run)) end = run.end;
   // Faint print can hide the last marks, so the region never shrinks by much.
   return Math.max(end, length / 2 - Math.min(0.2 * thickness, length / 4));
 }

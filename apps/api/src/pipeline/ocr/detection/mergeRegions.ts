@@ -1,10 +1,18 @@
 import { computeBounds, containsPoint } from '../../image/geometry';
-import { convertToLocalPoint, getRegionQuad, isColumn, resizeRegion, type TextRegion } from './textRegion';
+import {
+  convertToImagePoint,
+  convertToLocalPoint,
+  getRegionQuad,
+  isColumn,
+  resizeRegion,
+  type TextRegion,
+} from './textRegion';
 
 /** Gaps are in units of the line's thickness. The pieces of a letter-spaced name may be much further apart. */
 const MAX_WORD_GAP = 0.6;
 const MAX_CHARACTER_GAP = 2.2;
-const MAX_THICKNESS_RATIO = 1.6;
+const MAX_THICKNESS_RATIO = 1.5;
+const MAX_SPACED_THICKNESS_RATIO = 1.25;
 const MAX_OFFSET = 0.3;
 
 interface Merge {
@@ -35,7 +43,8 @@ function proposeMerge(pieces: TextRegion[], asColumn: boolean): Merge | undefine
   const isLetterSpaced = isSingleCharacter(shorter) && longer.length < 9 * thickness;
   if (gap > (isLetterSpaced ? MAX_CHARACTER_GAP : MAX_WORD_GAP) || Math.abs(across) > MAX_OFFSET * thickness)
     return undefined;
-  if (thickness > MAX_THICKNESS_RATIO * Math.min(shorter.thickness, longer.thickness)) return undefined;
+  const maxRatio = gap > MAX_WORD_GAP ? MAX_SPACED_THICKNESS_RATIO : MAX_THICKNESS_RATIO;
+  if (thickness > maxRatio * Math.min(shorter.thickness, longer.thickness)) return undefined;
 
   const [start, , end] = computeBounds(
     oriented.flatMap(getRegionQuad).map((point) => convertToLocalPoint(axis, point)),
@@ -62,12 +71,17 @@ export function mergeRegions(regions: TextRegion[]): TextRegion[] {
   return mergeInDirection(hasColumns ? mergeInDirection(regions, true) : regions, false);
 }
 
-/** Drops each region that a longer line of similar thickness covers, so that no text is read twice. */
+function isCovered(region: TextRegion, other: TextRegion): boolean {
+  const coversPosition = (fraction: number): boolean =>
+    containsPoint(getRegionQuad(other), convertToImagePoint(region, [fraction * region.length, 0]));
+  // The detector also marks slivers between the characters of large, widely spaced type.
+  if (other.thickness > 2 * region.thickness)
+    return region.length < 3 * other.thickness && coversPosition(-0.4) !== coversPosition(0.4);
+  const isCrossing = isColumn(other) !== isColumn(region) && region.length > 1.5 * other.thickness;
+  return other.length > region.length && !isCrossing && coversPosition(0);
+}
+
+/** Drops each region whose ink belongs to a larger one, so that no text is read twice. */
 export function removeCoveredRegions(regions: TextRegion[]): TextRegion[] {
-  const isCovered = (region: TextRegion, other: TextRegion): boolean =>
-    other.length > region.length &&
-    other.thickness < 2 * region.thickness &&
-    (isColumn(other) === isColumn(region) || isSingleCharacter(region) || region.length < 1.5 * other.thickness) &&
-    containsPoint(getRegionQuad(other), region.center);
   return regions.filter((region) => !regions.some((other) => isCovered(region, other)));
 }

@@ -4,6 +4,8 @@ export const HAN_PLACEHOLDER = '漢';
 /** Stands for a word in a script that the recogniser cannot read. */
 export const UNREADABLE_CHARACTER = '\ufffd';
 
+export const CJK_CHARACTER = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ー]/u;
+
 /** The characters that stand for the pictograms which label contact details. */
 export const ICON_CHARACTERS = { phone: '☎', mobile: '📱', fax: '📠', email: '✉', address: '📍', website: '🌐' };
 

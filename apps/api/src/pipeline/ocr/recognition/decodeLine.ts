@@ -3,9 +3,13 @@ import { ALPHABET, HAN_PLACEHOLDER } from './alphabet';
 import { listCharacterVariants, sumByText, type WeightedText } from './compareReadings';
 import type { GlyphView, HanCandidate, HanClassifier } from './hanClassifier';
 import type { LinePass } from './lineReader';
+import type { Reading } from './searchReadings';
 
 const HAN_CLASS = ALPHABET.indexOf(HAN_PLACEHOLDER);
 const MIN_READING_SHARE = 0.002;
+/** Small and full-size kana have the same shape, but a small one can only follow certain others. */
+const MISPLACED_SMALL_KANA = /(?<![きぎしじちぢにひびぴみり] ?)[ゃゅょ]|^[っァィゥェォッャュョ]/;
+const MISPLACED_KANA_FACTOR = 0.02;
 
 /** One character of a line before the page's writing system is known. */
 export interface Glyph {
@@ -21,6 +25,10 @@ export interface Glyph {
 export interface DecodedLine {
   region: TextRegion;
   glyphs: Glyph[];
+}
+
+function weighReading({ classes, probability }: Reading): number {
+  return probability * (MISPLACED_SMALL_KANA.test(convertClassesToText(classes)) ? MISPLACED_KANA_FACTOR : 1);
 }
 
 function convertClassesToText(classes: string): string {
@@ -44,7 +52,12 @@ export async function decodeLine(
   hanClassifier: HanClassifier,
 ): Promise<DecodedLine> {
   const votes = passes.flatMap((pass) =>
-    pass.readings.map(({ classes, frames, probability }) => ({ text: classes, confidence: probability, frames, pass })),
+    pass.readings.map((reading) => ({
+      text: reading.classes,
+      confidence: weighReading(reading),
+      frames: reading.frames,
+      pass,
+    })),
   );
   const readings = sumByText(votes);
   const best = votes.find(({ text }) => text === readings[0]?.text);

@@ -6,8 +6,6 @@ import { FEATURE_COUNT, type EncodedStrip } from './backbone';
 /** Candidates whose log likelihood is further than this below the best are dropped. */
 const MAX_SCORE_DEFICIT = 11;
 const MAX_CANDIDATE_COUNT = 24;
-/** The backbone's own output layer lacks many Japanese characters, but it saw real photos and reads in context. */
-const BACKBONE_WEIGHT = 1.5;
 
 export const WRITING_SYSTEMS = ['japanese', 'simplified', 'traditional'] as const;
 
@@ -15,8 +13,10 @@ export type WritingSystem = (typeof WRITING_SYSTEMS)[number];
 
 export interface HanCandidate {
   text: string;
-  /** The likelihood of the glyph's image, relative to that for the best candidate. */
-  likelihood: number;
+  /** The log likelihood of the glyph's image, relative to that for the best candidate. */
+  score: number;
+  /** The probability that the backbone's own output layer gives to `text`. */
+  backboneProbability: number;
   /** The character's share of all Han characters in each writing system. */
   frequencies: Record<WritingSystem, number>;
 }
@@ -83,8 +83,9 @@ export async function loadHanClassifier(dictionary: string[]): Promise<HanClassi
       .slice(0, MAX_CANDIDATE_COUNT)
       .map((index) => {
         const { text, frequencies } = characters[index]!;
-        const agreement = views.reduce((sum, view) => sum + getBackboneProbability(view, text), 0) / views.length;
-        return { text, frequencies, likelihood: Math.exp(scores[index]! - bestScore + BACKBONE_WEIGHT * agreement) };
+        const backboneProbability =
+          views.reduce((sum, view) => sum + getBackboneProbability(view, text), 0) / views.length;
+        return { text, frequencies, score: scores[index]! - bestScore, backboneProbability };
       });
   }
 

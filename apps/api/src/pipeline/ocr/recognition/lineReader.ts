@@ -1,26 +1,16 @@
-import { resizeImage, warpQuad } from '../../image/raster';
+import { blurImage, resizeImage, warpQuad } from '../../image/raster';
 import type { RasterImage } from '../../types';
 import { getRegionQuad, type TextRegion } from '../detection/textRegion';
 import { loadModel } from '../models/loadModel';
 import { MODEL_FILES } from '../models/modelFiles';
 import { ALPHABET } from './alphabet';
-import type { Backbone, EncodedStrip } from './backbone';
-import { FEATURE_COUNT } from './backbone';
+import { FEATURE_COUNT, type Backbone, type EncodedStrip } from './backbone';
+import type { Framing } from './framing';
 import { FRAME_WIDTH, normalizeStrip, STRIP_HEIGHT } from './lineStrip';
 import { searchReadings, type Reading } from './searchReadings';
 
 const MIN_FRAME_COUNT = 3;
 const MAX_FRAME_COUNT = 400;
-
-/** How a line is cut out and scaled for the recogniser. */
-export interface Framing {
-  /** The height of the ink in the strip, in pixels. */
-  inkHeight: number;
-  /** The horizontal scale relative to the vertical one. */
-  stretch: number;
-  /** The margin at each end, in units of the line's thickness. */
-  endMargin: number;
-}
 
 /** The result of running the recogniser once on one line. */
 export interface LinePass extends EncodedStrip {
@@ -58,7 +48,9 @@ export async function loadLineReader(backbone: Backbone): Promise<LineReader> {
       { ...region, length, thickness: STRIP_HEIGHT / scale },
       frameCount * FRAME_WIDTH,
     );
-    const encoded = await backbone.encodeStrip(normalizeStrip(crop));
+    const encoded = await backbone.encodeStrip(
+      normalizeStrip(framing.blurSigma ? await blurImage(crop, framing.blurSigma) : crop),
+    );
     const { classes, orientation } = await head.run(encoded.features, [frameCount, 1, FEATURE_COUNT]);
     const classProbabilities = classes.data.map(Math.exp);
     return {

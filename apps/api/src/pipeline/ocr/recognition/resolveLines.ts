@@ -1,6 +1,6 @@
 import type { OcrCharacter, OcrLine } from '../../types';
 import { getRegionBox, isColumn } from '../detection/textRegion';
-import { HAN_PLACEHOLDER, UNREADABLE_CHARACTER } from './alphabet';
+import { CJK_CHARACTER, HAN_PLACEHOLDER, UNREADABLE_CHARACTER } from './alphabet';
 import { sumByText, type WeightedText } from './compareReadings';
 import type { DecodedLine, Glyph } from './decodeLine';
 import { WRITING_SYSTEMS, type HanCandidate, type WritingSystem } from './hanClassifier';
@@ -9,18 +9,27 @@ import { WRITING_SYSTEMS, type HanCandidate, type WritingSystem } from './hanCla
 const FOREIGN_FREQUENCY = 2e-7;
 /** Names use rare characters far more than running text does, so frequencies are flattened by this exponent. */
 const FREQUENCY_EXPONENT = 0.7;
+/**
+ * How much the backbone's own output layer counts. It saw real photos and reads in context, but it lacks many Japanese
+ * characters and turns traditional forms into simplified ones.
+ */
+const BACKBONE_WEIGHTS: Record<WritingSystem, number> = { japanese: 0.3, simplified: 1.2, traditional: 0.4 };
+const BACKBONE_FLOOR = 0.01;
 /** The log odds that each kana adds to Japanese. */
 const KANA_EVIDENCE = 3;
 const MIN_ALTERNATIVE_CONFIDENCE = 0.005;
 const MAX_ALTERNATIVE_COUNT = 4;
 const KANA = /[\p{sc=Hiragana}\p{sc=Katakana}〒]/u;
-const CJK = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ー]/u;
 
-function weighCandidates(candidates: HanCandidate[], writingSystem: WritingSystem): WeightedText[] {
-  return candidates.map(({ text, likelihood, frequencies }) => ({
-    text,
-    confidence: likelihood * (frequencies[writingSystem] + FOREIGN_FREQUENCY) ** FREQUENCY_EXPONENT,
-  }));
+function weighCandidates(
+  candidates: HanCandidate[],
+  writingSystem: WritingSystem,
+  backboneWeight: number,
+): WeightedText[] {
+  return candidates.map(({ text, score, backboneProbability, frequencies }) => {
+    const prior = (frequencies[writingSystem] + FOREIGN_FREQUENCY) ** FREQUENCY_EXPONENT;
+    return { text, confidence: prior * Math.exp(score) * (backboneProbability + BACKBONE_FLOOR) ** backboneWeight };
+  });
 }
 
 function sumConfidences(items: WeightedText[]): number {
@@ -29,7 +38,7 @@ function sumConfidences(items: WeightedText[]): number {
 
 function chooseWritingSystem(glyphs: Glyph[]): WritingSystem {
   const rateGlyph = ({ text, hanCandidates }: Glyph, writingSystem: WritingSystem): number => {
-    if (text === HAN_PLACEHOLDER) return Math.log(sumConfidences(weighCandidates(hanCandidates, writingSystem)));
+    if (text === HAN_PLACEHOLDER) return Math.log(sumConfidences(weighCandidates(hanCandidates, writingSystem, 0)));
     return writingSystem === 'japanese' && KANA.test(text) ? KANA_EVIDENCE : 0;
   };
   const ratePage = (writingSystem: WritingSystem): number =>
@@ -38,7 +47,7 @@ function chooseWritingSystem(glyphs: Glyph[]): WritingSystem {
 }
 
 function resolveGlyph(glyph: Glyph, writingSystem: WritingSystem): OcrCharacter {
-  const hanReadings = sumByText(weighCandidates(glyph.hanCandidates, writingSystem));
+  const hanReadings = sumByText(weighCandidates(glyph.hanCandidates, writingSystem, BACKBONE_WEIGHTS[writingSystem]));
   const hanTotal = sumConfidences(hanReadings);
   const variants = sumByText(
     glyph.variants.flatMap((variant) =>
@@ -65,7 +74,9 @@ function resolveGlyph(glyph: Glyph, writingSystem: WritingSystem): OcrCharacter 
 }
 
 function restoreKatakanaDot(character: OcrCharacter, index: number, characters: OcrCharacter[]): OcrCharacter {
-  const isBesideCjk = [characters[index - 1], characters[index + 1]].some((neighbor) => CJK.test(neighbor?.text ?? ''));
+  const isBesideCjk = [characters[index - 1], characters[index + 1]].some((neighbor) =>
+    CJK_CHARACTER.test(neighbor?.text ?? ''),
+  );
   return character.text === '·' && isBesideCjk ? { ...character, text: '・' } : character;
 }
 
