@@ -7,7 +7,7 @@ import { buildCard } from '../../src/models/storedCard';
 import { insertCards } from '../../src/services/cards/cardWrites';
 import { LINK_BATCH_SIZE } from '../../src/services/linking/linkJobs';
 import { createManualCard, getCard, scanCard } from '../support/cards';
-import { createEmailAddress, createMember, takeVerificationCode } from '../support/clients';
+import { createEmailAddress, createMember, createStaff, takeVerificationCode } from '../support/clients';
 import { DEFAULT_LINES } from '../support/fakeOcrEngine';
 import { createProfileMember, updateProfile, verifyWorkEmail } from '../support/profiles';
 import { startTestServer } from '../support/testServer';
@@ -124,6 +124,19 @@ test('a scan links, unless its address is doubtful, which waits for confirmation
   await updateProfile(member, { fields: { title: 'CEO' } });
   assert.equal((await getSyncedCard(card)).linkedUserId, null);
   assert.equal((await editCard(card, { confirmedFields: ['email'] })).linkedUserId, member.id);
+});
+
+test('operators get no task for a doubtful field that the link supplies', async () => {
+  const operator = await createStaff(server);
+  const email = 's.miller@kitelabs.com';
+  server.engine.lines = DEFAULT_LINES.with(2, { text: 'Sales Manager', confidence: 0.4 }).with(4, email);
+  const card = await scanCard(server, viewer);
+  assert.equal(card.status, 'review');
+  await createProfileMember(server, { email });
+  assert.equal((await getSyncedCard(card)).status, 'ready');
+  assert.equal((await scanCard(server, viewer)).status, 'ready');
+  server.advanceClock(5 * MINUTE_MS);
+  await operator.api.get('/ops/tasks/next').expect(204);
 });
 
 test('a shared address links only while the card does not name someone else', async () => {

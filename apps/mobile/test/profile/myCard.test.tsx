@@ -15,6 +15,12 @@ jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const LINKING_LABEL = 'Keep my card up to date for others';
 
+/** `toBeChecked` does not know Android's native switch, whose value is the prop `on`. */
+function getSwitchValue(label) {
+  const { props } = screen.getByLabelText(label);
+  return props.on ?? props.value;
+}
+
 async function scanOwnCard(server, result) {
   const scan = { id: randomUUID(), status: 'processing', fields: {}, reviewFields: [], imagePath: randomUUID() };
   server.route(profileEndpoints.createScan, () => scan);
@@ -80,7 +86,7 @@ test('the switch moves back when the online card could not be turned off', async
   await renderApp('my-card');
   await setSwitch('Public online card', false);
   await expectText(commonErrors.unavailable.en);
-  await waitFor(() => expect(screen.getByLabelText('Public online card')).toBeChecked());
+  await waitFor(() => expect(getSwitchValue('Public online card')).toBe(true));
   await setSwitch('Public online card', false);
   await expectText(/Your online card is off/);
 });

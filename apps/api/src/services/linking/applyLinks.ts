@@ -1,4 +1,5 @@
 import { applyFieldChanges, FIELD_KEYS } from '@deckle/shared';
+import { isDeepStrictEqual } from 'node:util';
 import type { Store } from '../../db/store';
 import { lockLinkableProfiles, type StoredProfile } from '../../models/profileCards';
 import type { StoredCard } from '../../models/storedCard';
@@ -13,7 +14,7 @@ interface PendingWrite {
 
 function needsLinkDecision({ previous, next }: PendingWrite): boolean {
   if (!previous) return true;
-  const isProfileUpdate = next.linkedFields !== previous.linkedFields;
+  const isProfileUpdate = !isDeepStrictEqual(next.linkedFields, previous.linkedFields);
   return !isProfileUpdate && hasLinkInputChanged(previous, next);
 }
 
