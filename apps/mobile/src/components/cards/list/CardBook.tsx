@@ -2,7 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
-import { Fab, OfflineNotice, SearchBar, Tabs } from '../..';
+import { Fab, OfflineNotice, Tabs } from '../..';
+import { useCards } from '../../../hooks/useCards';
 import { useCardSearch } from '../../../hooks/useCardSearch';
 import { useCardSelection } from '../../../hooks/useCardSelection';
 import { useBookOptions, useSelectedBook } from '../../../hooks/useSelectedBook';
@@ -11,6 +12,7 @@ import { CardBookBar } from './CardBookBar';
 import { CardList } from './CardList';
 import { EmptyBookState, NoMatchState } from './CardListEmptyState';
 import { CardListHeader } from './CardListHeader';
+import { CardSearchBar } from './CardSearchBar';
 import { SelectionActions } from './SelectionActions';
 import { useCardListCommands } from './useCardListCommands';
 
@@ -36,12 +38,15 @@ export function CardBook({ isVisible, openCardId }: CardBookProps): ReactElement
   const [query, setQuery] = useState('');
   const [filter, setFilter] = useState(ALL_BOOKS);
 
-  const isSearching = query.trim() !== '';
-  const listedBookId = isSearching ? bookOptions.find(({ value }) => value === filter)?.value : bookId;
-  const result = useCardSearch(query, listedBookId, sortOrder);
+  const isSearching = query !== '';
+  const searchedBookId = bookOptions.find(({ value }) => value === filter)?.value;
+  const listedBookId = isSearching ? searchedBookId : bookId;
+  const bookCards = useCards(bookId, sortOrder);
+  // The search keeps its own scope while the query is empty, so that its index is ready for the first keystroke.
+  const result = useCardSearch(query, searchedBookId, sortOrder);
   const cards = useMemo(
-    () => result.cards.concat(result.otherMatches.map(({ card }) => card)),
-    [result.cards, result.otherMatches],
+    () => (isSearching ? result.cards.concat(result.otherMatches.map(({ card }) => card)) : bookCards),
+    [isSearching, result, bookCards],
   );
   const selection = useCardSelection(cards);
   const pressCard = useCardListCommands({ cards, selection, bookId, openCardId, isVisible, searchInputRef });
@@ -54,13 +59,7 @@ export function CardBook({ isVisible, openCardId }: CardBookProps): ReactElement
   return (
     <View style={styles.container}>
       <CardBookBar bookId={bookId} cards={cards} selection={selection}>
-        <SearchBar
-          ref={searchInputRef}
-          label={t('search.label')}
-          placeholder={t('search.placeholder')}
-          value={query}
-          onChangeText={changeQuery}
-        />
+        <CardSearchBar ref={searchInputRef} onChangeQuery={changeQuery} />
         <Tabs
           options={isSearching ? [{ value: ALL_BOOKS, label: t('search.allBooks') }, ...bookOptions] : bookOptions}
           value={listedBookId ?? ALL_BOOKS}

@@ -10,9 +10,12 @@ import { useSyncRefreshControl } from '../../Sync';
 import { CardRow, type CardRowProps, type SearchResult } from './CardRow';
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 100 };
+const BROWSE_LIST_PROPS = { windowSize: 7 };
+/** Each keystroke replaces every row, so a search renders few rows and updates them in place instead of remounting. */
+const SEARCH_LIST_PROPS = { windowSize: 2, keyExtractor: (_card: LocalCard, index: number) => String(index) };
 
 interface CardListProps {
-  /** The cards of `result`, followed by the cards of its other matches. */
+  /** During a search, the cards of `result` followed by the cards of its other matches. */
   cards: LocalCard[];
   result: SearchResult;
   isSearching: boolean;
@@ -53,7 +56,7 @@ export function CardList({
 
   const revealCard = useEffectEvent((cardId: string) => {
     const index = cards.findIndex(({ id }) => id === cardId);
-    const isViewable = viewableItemsRef.current.some(({ key }) => key === cardId);
+    const isViewable = viewableItemsRef.current.some((token) => token.index === index);
     if (index >= 0 && !isViewable) listRef.current?.scrollToIndex({ index, viewPosition: 0.5, animated: false });
   });
   useEffect(() => {
@@ -98,7 +101,7 @@ export function CardList({
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       refreshControl={refreshControl}
-      windowSize={5}
+      {...(isSearching ? SEARCH_LIST_PROPS : BROWSE_LIST_PROPS)}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={trackViewableItems}
       onScrollToIndexFailed={({ index, averageItemLength }) =>
