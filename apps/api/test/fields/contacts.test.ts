@@ -42,6 +42,7 @@ const CASES: [description: string, lines: string[], expected: CardFields][] = [
     ['Avda.de la Paz, 13, 29018 Málaga'],
     { address: 'Avda.de la Paz, 13, 29018 Málaga' },
   ],
+  ['a space misread inside a labelled e-mail address', ['E-mail jane1 26@wexley.com'], { email: 'jane126@wexley.com' }],
   ['a shared phone and fax line', ['Tel/Fax: 020 7946 0018'], { phone: '020 7946 0018', fax: '020 7946 0018' }],
   ['a qualified fax label', ['Office Fax: 020 7946 0018'], { fax: '020 7946 0018' }],
   ['a misread fax label', ['EAX 020 7946 0018'], { fax: '020 7946 0018' }],

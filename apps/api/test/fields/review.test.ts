@@ -36,6 +36,10 @@ test('keeps the initial before the romanised family name of a name in kanji', ()
   assert.deepEqual(assignment.reviewFields, []);
 });
 
+test('keeps the doubt about a letter that the vocabulary would drop', () => {
+  assert.deepEqual(assignCard([...HEADER, createDoubtfulLine('www.falexis.com', 4, '')]).reviewFields, ['website']);
+});
+
 test('repairs a word from the vocabulary before assigning it', () => {
   assert.equal(
     readCard([createDoubtfulLine('株式会杜サンプル', 3, '社'), '', { text: '山田 太郎', size: 54 }]).company,

@@ -16,7 +16,9 @@ export interface AssignedText {
 /** A field of one side before its confidence is known. */
 export interface FieldDraft extends AssignedText {
   value: string;
-  /** Uncalibrated probability that `value` is what `segment` says. */
+  /** The probability of `value` according to the OCR engine alone. */
+  ocrProbability: number;
+  /** The same after spelling, format and cross-checks are taken into account. */
   readingProbability: number;
 }
 

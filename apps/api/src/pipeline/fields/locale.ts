@@ -16,6 +16,7 @@ const OTHER_SCRIPT_WORD = new RegExp(
   `${UNREADABLE_CHARACTER}|(?:(?![\\p{Script=Latin}\\p{Script=Common}${CJK_CLASS}])\\p{L})+`,
   'gu',
 );
+const CJK_RUN = new RegExp(`[${CJK_CLASS}](?: ?[${CJK_CLASS}])+`, 'gu');
 const JAPANESE_MARKER =
   /[\p{Script=Hiragana}\p{Script=Katakana}]{2}|[〒県]|会社|丁目|東京|携帯|営業|取締|\.jp\b|\+81/gu;
 const CHINESE_MARKER =
@@ -38,7 +39,7 @@ const COUNTRY_PATTERNS: [CountryCode, RegExp][] = [
 ];
 
 function detectLanguage(text: string): CardLocale['language'] {
-  const cjkCount = text.match(new RegExp(`[${CJK_CLASS}](?: ?[${CJK_CLASS}])+`, 'gu'))?.join('').length ?? 0;
+  const cjkCount = text.match(CJK_RUN)?.join('').length ?? 0;
   const otherWordCount = countMatches(text, OTHER_SCRIPT_WORD);
   if (otherWordCount >= MIN_OTHER_WORD_COUNT && 2 * otherWordCount > cjkCount) return 'other';
   if (cjkCount < MIN_CJK_CHARACTER_COUNT) return 'en';

@@ -26,8 +26,7 @@ function isLabelAbove(piece: Segment, texts: AssignedText[]): boolean {
 /** Returns the text of `rows` outside `texts` and their labels, one piece per column. */
 export function listLeftovers(rows: Segment[], texts: AssignedText[]): Segment[] {
   const usedSegments = texts.map(({ segment, labeledSegment }) => labeledSegment ?? segment);
-  return rows
-    .flatMap((row) => subtractSegments(row, usedSegments))
+  return subtractSegments(rows, usedSegments)
     .flatMap((piece) => splitSegment(piece, /\t/g))
     .filter((piece) => !isLabelAbove(piece, texts));
 }

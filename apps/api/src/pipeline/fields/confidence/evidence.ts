@@ -1,7 +1,7 @@
 import { PHONE_FIELD_KEYS, type FieldKey } from '@deckle/shared';
-import { compareValues, CROSS_CHECKS, type Agreement } from '../crossChecks';
+import { CROSS_CHECKS, type Agreement } from '../crossChecks';
 import type { FieldDraft, SideDraft } from '../drafts';
-import { formatValue, isWellFormed } from '../fieldValues';
+import { isWellFormed } from '../fieldValues';
 import { hasOtherAccents, rateOddities } from '../repair/spelling';
 import { clampValue, getDistance, getExtent, getSizeRatio } from '../text/geometry';
 import { hasCjk } from '../text/scripts';
@@ -97,12 +97,8 @@ const READING_MEASURES: Measures = {
     tagText(value).terms.some(
       (term) => !/[@/]/.test(value) && hasOtherAccents(value.slice(term.start, term.end), term),
     ),
-  repaired: ({ fieldKey, draft }) =>
-    compareValues(fieldKey, draft.value, formatValue(fieldKey, draft.segment.text)) < 1,
-  allCharacters: ({ draft }) =>
-    toScaledLogOdds(
-      [...new Set(draft.segment.characters)].reduce((product, { confidence }) => product * confidence, 1),
-    ),
+
+  ocrProbability: ({ draft }) => toScaledLogOdds(draft.ocrProbability),
 
   wholeSide: ({ side }) => {
     const characters = side.rows.flatMap((row) => row.characters);
@@ -121,6 +117,7 @@ const ASSIGNMENT_MEASURES: Measures = {
   weakEvidence: ({ draft: { score = Infinity } }) => clampValue(1 - score / 3, 0, 1.5),
   neighboringLeftover: hasNeighboringLeftover,
   touchingLeftover: hasTouchingLeftover,
+  leftoverTouchingContact: (field) => field.draft.score === undefined && hasTouchingLeftover(field),
   latinOnCjkCard: (field) =>
     field.side.locale.language !== 'en' &&
     !hasCjk(field.draft.value) &&

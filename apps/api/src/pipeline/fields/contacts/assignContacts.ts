@@ -18,7 +18,7 @@ export interface ContactAssignment {
 
 function removeContacts(rows: Segment[], contacts: Contact[]): Segment[] {
   const segments = contacts.map(({ labeledSegment }) => labeledSegment);
-  return rows.flatMap((row) => subtractSegments(row, segments));
+  return subtractSegments(rows, segments);
 }
 
 /** Assigns the fields that have a pattern: e-mail address, website, phone, mobile and fax. */

@@ -4,23 +4,25 @@ import { getCoverage, tagText } from '../vocabulary/terms';
 import type { Contact } from './contact';
 import { findLabelBefore } from './labels';
 
-const HOST_LABEL = '[\\p{Script=Latin}\\d][\\p{Script=Latin}\\d-]*';
-const COMMON_SUFFIX = '(?:com?|net|org|edu|gov|jp|uk|br|cn|au|de|fr)(?![\\p{L}\\d])';
+const LETTERS = 'a-zà-öø-ž';
+const HOST_LABEL = `[${LETTERS}\\d][${LETTERS}\\d-]*`;
+const COMMON_SUFFIX = `(?:com?|net|org|edu|gov|jp|uk|br|cn|au|de|fr)(?![${LETTERS}\\d])`;
 /** A dot, or what OCR makes of one before a common suffix: a comma, or a dot with a space beside it. */
 const DOT = `(?:\\.|(?: ?[.,] ?)(?=${COMMON_SUFFIX}))`;
 /** The "s. " of "s. ito@example. jp", as monospaced type is read. "e. " and "m. " are labels unless other dots match. */
-const SPACED_INITIAL = '(?:(?<![\\p{L}.])(?:[^\\P{Script=Latin}em]\\. |[em]\\. (?=\\S+\\. [a-z])))';
+const SPACED_INITIAL = `(?:(?<![${LETTERS}.])(?:[a-df-ln-z]\\. |[em]\\. (?=\\S+\\. [a-z])))`;
 const EMAIL_ADDRESS = new RegExp(
-  `${SPACED_INITIAL}?[\\p{Script=Latin}\\d][\\p{Script=Latin}\\d._%+'-]* ?@ ?${HOST_LABEL}(?:${DOT}${HOST_LABEL})*`,
-  'giu',
+  `${SPACED_INITIAL}?[${LETTERS}\\d][${LETTERS}\\d._%+'-]* ?@ ?${HOST_LABEL}(?:${DOT}${HOST_LABEL})*`,
+  'gi',
 );
 const SCHEME = 'https?(?: ?[:;.] ?[/l|]{2}|:? ?/{1,2}|:) ?';
+const LEADING_SCHEME = new RegExp(`^${SCHEME}`, 'i');
 const PATH = '(?:/[\\w./~%?=&#+-]*)?';
 const URL_PATTERN = new RegExp(
   `(?:${SCHEME}(?:www[., ] ?)?|www[.,] ?)${HOST_LABEL}(?:${DOT}${HOST_LABEL})*${PATH}`,
-  'giu',
+  'gi',
 );
-const BARE_DOMAIN = new RegExp(`(?<![@\\w.-])${HOST_LABEL}(?:\\.${HOST_LABEL})+${PATH}`, 'giu');
+const BARE_DOMAIN = new RegExp(`(?<![@\\w.-])${HOST_LABEL}(?:\\.${HOST_LABEL})+${PATH}`, 'gi');
 
 /** A capitalised label that was read without the space between it and a lower-case value. */
 const JOINED_LABELS = {
@@ -28,9 +30,18 @@ const JOINED_LABELS = {
   website: /^(?:Web|WEB|URL|W)\.(?=[a-z\d-]+\.)/,
 };
 
+/** A lone word between a label and an address is the start of the address, cut off by a misread space. */
+function findValueStart(text: string, match: RegExpExecArray, fieldKey: 'email' | 'website'): number {
+  const textBefore = text.slice(0, match.index);
+  const wordStart = textBefore.search(/(?<= )(?!(?:me|us|at|id|address) )[a-z\d._-]+ $/);
+  const isCutOff =
+    wordStart >= 0 && !findLabelBefore(textBefore, [fieldKey]) && findLabelBefore(text.slice(0, wordStart), [fieldKey]);
+  return isCutOff ? wordStart : match.index + (JOINED_LABELS[fieldKey].exec(match[0])?.[0].length ?? 0);
+}
+
 function findContacts(row: Segment, pattern: RegExp, fieldKey: 'email' | 'website'): Contact[] {
   return [...row.text.matchAll(pattern)].map((match) => {
-    const start = match.index + (JOINED_LABELS[fieldKey].exec(match[0])?.[0].length ?? 0);
+    const start = findValueStart(row.text, match, fieldKey);
     const end = match.index + match[0].length;
     const label = findLabelBefore(row.text.slice(0, start), [fieldKey]);
     const segment = sliceSegment(row, start, end);
@@ -48,7 +59,7 @@ export function formatEmailAddress(text: string): string {
 
 export function formatUrl(text: string): string {
   const scheme = /^http(?!s)/i.test(text) ? 'http' : 'https';
-  return `${scheme}://${repairPunctuation(text.replace(new RegExp(`^${SCHEME}`, 'i'), ''))}`;
+  return `${scheme}://${repairPunctuation(text.replace(LEADING_SCHEME, ''))}`;
 }
 
 /** Tells a domain from abbreviations such as "Co.Ltd" and "Avda.de". */

@@ -76,11 +76,18 @@ export function repairDrafts(texts: AssignedTexts, locale: CardLocale): FieldDra
         rateAgreement(fieldKey, value, readingsByField),
     );
     const value = ranked[0]?.value ?? '';
-    const equivalents = ranked.filter(
-      (reading) => toComparisonForm(fieldKey, reading.value) === toComparisonForm(fieldKey, value),
-    );
-    const assignedText = texts[fieldKey];
-    if (assignedText) drafts[fieldKey] = { ...assignedText, value, readingProbability: sumProbabilities(equivalents) };
+    const comparisonForm = toComparisonForm(fieldKey, value);
+    const sumEquivalents = (items: ValueReading[]): number =>
+      sumProbabilities(items.filter((reading) => toComparisonForm(fieldKey, reading.value) === comparisonForm));
+    const text = texts[fieldKey];
+    if (text) {
+      drafts[fieldKey] = {
+        ...text,
+        value,
+        ocrProbability: sumEquivalents(readings),
+        readingProbability: sumEquivalents(ranked),
+      };
+    }
   }
   return drafts;
 }

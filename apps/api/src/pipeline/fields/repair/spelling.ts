@@ -24,11 +24,11 @@ const ODDITIES: Record<string, [weight: number, pattern: RegExp]> = {
   strayPunctuation: [-1.5, /[\\^`{}<>=$"]|\p{L}[!?;]\p{L}/gu],
 };
 
-const LATIN_LETTER_WEIGHT = 0.5;
-const MAX_LATIN_WORD_WEIGHT = 3;
+const LATIN_LETTER_WEIGHT = 0.4;
+const MAX_LATIN_WORD_WEIGHT = 2.4;
 const CJK_CHARACTER_WEIGHT = 1.3;
 /** Share of the weight that a known word keeps when its accents differ from the vocabulary's. */
-const ACCENT_MISMATCH_SHARE = 0.4;
+const ACCENT_MISMATCH_SHARE = 0.2;
 
 /** Whether the vocabulary spells `word` with accents that it lacks. Unaccented terms have many accented forms. */
 export function hasOtherAccents(word: string, term: Term): boolean {
@@ -67,17 +67,23 @@ export function rateAccents(text: string, accents: string): number {
   return foreignLetters.length * (accents === '' ? -0.7 : -3);
 }
 
-/** Swaps characters for their alternatives where that gives a more probable line, keeping every probability. */
+function chooseAlternative(character: SourceCharacter, choice: string | undefined): SourceCharacter {
+  const { text, confidence, alternatives = [] } = character;
+  const index = alternatives.findIndex((alternative) => alternative.text === choice);
+  return index < 0
+    ? character
+    : { ...character, ...alternatives[index], alternatives: alternatives.with(index, { text, confidence }) };
+}
+
+/**
+ * Swaps characters for their alternatives where that gives a more probable line, keeping every probability. A deleted
+ * character would take its doubt with it, so only spaces in an e-mail address are deleted before assignment.
+ */
 export function correctSpelling(characters: SourceCharacter[]): SourceCharacter[] {
   const [best] = rankReadings(listReadings(characters), ({ text }) => rateSpelling(text));
   return characters.map((character, index) => {
-    const { text, confidence, alternatives = [] } = character;
-    const choice = alternatives.find((alternative) => alternative.text === best?.choices[index]);
-    if (!choice) return character;
-    return {
-      ...character,
-      ...choice,
-      alternatives: alternatives.with(alternatives.indexOf(choice), { text, confidence }),
-    };
+    const choice = best?.choices[index];
+    const isDeletable = character.text === ' ' && best?.text.includes('@');
+    return choice?.trim() || isDeletable ? chooseAlternative(character, choice) : character;
   });
 }

@@ -132,6 +132,7 @@ export const COMPANY_MODEL: FieldModel = {
       (candidate) => hasTerm(candidate, 'departmentUnits') || endsWithTerm(candidate, 'departmentSuffixes'),
     ],
     address: [-6, (candidate) => candidate.phrases.some((phrase) => measureAddressEvidence(phrase) === 1)],
+    onlyPostNominals: [-4, (candidate) => getCoverage(candidate, 'postNominals') === 1],
     placeName: [-2, (candidate) => getCoverage(candidate, 'regions', 'stateCodes') === 1],
     digits: [-2, ({ text }) => /\d\d/.test(text)],
     noLetters: [-6, ({ text }) => !/\p{L}/u.test(text)],

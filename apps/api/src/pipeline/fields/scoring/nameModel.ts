@@ -80,7 +80,7 @@ export const NAME_MODEL: FieldModel = {
       -2.5,
       ({ tokens, isCjk, text }, { language }) => isCjk && language === 'ja' && tokens.length < 3 && !/\s/.test(text),
     ],
-    onlyFamilyName: [-3, (candidate) => getCoverage(candidate, 'japaneseFamilyNames') === 1],
+    onlyFamilyName: [-5, (candidate) => getCoverage(candidate, 'japaneseFamilyNames') === 1],
     honorificOrPostNominal: [
       2,
       (candidate) =>

@@ -67,7 +67,8 @@ export function getMisalignment(first: Extent, second: Extent): number {
 /** Returns whether `second` is close enough below `first` to be the next line of the same block. */
 export function isNextLine(first: Extent, second: Extent): boolean {
   const gap = (second.before - first.after) / Math.min(first.textSize, second.textSize);
-  const hasOverlap = first.start < second.end && second.start < first.end;
+  // A short last line may end before a first line that an icon indents.
+  const hasOverlap = first.start - first.textSize < second.end && second.start < first.end;
   return first.isVertical === second.isVertical && hasOverlap && gap > -0.7 && gap < 1.3;
 }
 

@@ -1,13 +1,15 @@
 import type { OcrLine } from '../../types';
 import { correctSpelling } from '../repair/spelling';
 import { getExtent, getOrientedExtent, getSizeRatio, type Extent } from './geometry';
-import { createSegment, joinSegments, type Segment } from './segments';
+import { hasCjk, hasIcon } from './scripts';
+import { createSegment, joinSegments, measureIllegibility, type Segment } from './segments';
 import { restoreSpacing } from './spacing';
 import { estimateTextSize } from './textSize';
 
 /** Gaps between OCR lines, in multiples of the text size. */
 const MAX_ROW_GAP = 4;
 const MAX_SPACE_GAP = 0.5;
+const MAX_OVERLAP = 0.6;
 const MIN_SIZE_RATIO = 0.5;
 const FURIGANA = /^[\p{Script=Hiragana}\s]+$/u;
 const COMPATIBILITY_FORMS = /[\u3000！-～℡№㈱㈲ﬀ-ﬆ]/g;
@@ -37,10 +39,12 @@ function getGap(first: Extent, second: Extent): number {
 function continuesRow({ segment: row, extent: last }: Fragment, { segment, extent: next }: Fragment): boolean {
   const overlap = Math.min(last.after, next.after) - Math.max(last.before, next.before);
   const gap = getGap(last, next);
-  if (overlap < 0.6 * Math.min(last.textSize, next.textSize) || gap < -1) return false;
+  if (overlap < 0.6 * Math.min(last.textSize, next.textSize) || gap < -MAX_OVERLAP) return false;
   // Furigana is spread over the much larger characters of the name, and small kana differ widely in size.
   if (FURIGANA.test(row.text + segment.text)) return gap < 3 * MAX_ROW_GAP;
-  return getSizeRatio(last, next) > MIN_SIZE_RATIO && gap < MAX_ROW_GAP;
+  const isSpeck =
+    segment.text.length === 1 && !hasCjk(segment.text) && !hasIcon(segment.text) && measureIllegibility(segment) === 1;
+  return !isSpeck && getSizeRatio(last, next) > MIN_SIZE_RATIO && gap < MAX_ROW_GAP;
 }
 
 function chainSegments(segments: Segment[], isVertical: boolean): Segment[] {

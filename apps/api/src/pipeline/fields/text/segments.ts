@@ -75,13 +75,15 @@ export function getPrintedCharacters(segment: Segment): SourceCharacter[] {
   return [...new Set(segment.characters)].filter((character) => character.text.trim() !== '');
 }
 
-/** Returns the pieces of `segment` that remain when the characters of `removedSegments` are taken out. */
-export function subtractSegments(segment: Segment, removedSegments: Segment[]): Segment[] {
+/** Returns the pieces of `segments` that remain when the characters of `removedSegments` are taken out. */
+export function subtractSegments(segments: Segment[], removedSegments: Segment[]): Segment[] {
   const removedCharacters = new Set(removedSegments.flatMap(({ characters }) => characters));
-  const maskedText = segment.characters
-    .map((character, offset) => (removedCharacters.has(character) ? '\n' : segment.text.charAt(offset)))
-    .join('');
-  return splitSegment({ ...segment, text: maskedText }, /\n+/g);
+  return segments.flatMap(({ text, characters }) => {
+    const maskedText = characters
+      .map((character, offset) => (removedCharacters.has(character) ? '\n' : text.charAt(offset)))
+      .join('');
+    return splitSegment({ text: maskedText, characters }, /\n+/g);
+  });
 }
 
 /** Returns the first and last printed character of each OCR line that `segment` draws on, in reading order. */
