@@ -96,7 +96,7 @@ function measureAnchor(candidate: Candidate, context: SideContext): number {
 }
 
 export const COMPANY_MODEL: FieldModel = {
-  isEligible: ({ phrases }) => phrases.length <= 4,
+  isEligible: ({ phrases, text }) => phrases.length <= (/\d{3}/.test(text) ? 2 : 4),
   bias: -1.2,
   features: {
     legalForm: [7, hasLegalForm],

@@ -67,7 +67,7 @@ const OTHER_FIELD_FEATURES: Features<SideContext> = {
 };
 
 export const NAME_MODEL: FieldModel = {
-  isEligible: ({ phrases, tokens }) => phrases.length <= 2 && tokens.length <= 16,
+  isEligible: ({ phrases, tokens, text }) => phrases.length <= 2 && tokens.length <= 16 && !/\d\d/.test(text),
   bias: -3.5,
   features: {
     ...OTHER_FIELD_FEATURES,

@@ -54,7 +54,7 @@ const OTHER_FIELD_FEATURES: Features<SideContext> = {
   legalForm: [-6, hasLegalForm],
   spelledByDomain: [-2.5, ({ text }, { domainNames }) => domainNames.some((name) => matchDomainName(text, name) > 0.7)],
   address: [-5, (candidate) => candidate.phrases.some((phrase) => measureAddressEvidence(phrase) === 1)],
-  digits: [-3, ({ text }) => /\d{3}/.test(text)],
+  digits: [-2, ({ text }) => /\d\d/.test(text)],
   noLetters: [-6, ({ text }) => !/\p{L}/u.test(text)],
   tooShort: [
     -4,
@@ -76,7 +76,7 @@ const OTHER_FIELD_FEATURES: Features<SideContext> = {
 };
 
 export const TITLE_MODEL: FieldModel = {
-  isEligible: ({ phrases }) => phrases.length <= 2,
+  isEligible: ({ phrases, text }) => phrases.length <= 2 && !/\d{3}/.test(text),
   bias: -3,
   features: {
     ...OTHER_FIELD_FEATURES,
@@ -122,7 +122,7 @@ export const TITLE_MODEL: FieldModel = {
 };
 
 export const DEPARTMENT_MODEL: FieldModel = {
-  isEligible: ({ phrases }) => phrases.length <= 3,
+  isEligible: ({ phrases, text }) => phrases.length <= 3 && !/\d{3}/.test(text),
   bias: -3.5,
   features: {
     ...OTHER_FIELD_FEATURES,
