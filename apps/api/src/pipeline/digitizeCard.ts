@@ -1,30 +1,22 @@
 import { assignFields } from './fields/assignFields';
 import { rotateCorners, roundQuad, scaleQuad } from './image/geometry';
-import { alignToText } from './image/outline/alignToText';
-import { chooseOutline } from './image/outline/chooseOutline';
-import { findOutlineCandidates } from './image/outline/findOutlineCandidates';
 import { decodePhoto, readPhotoSize, rotateImage } from './image/raster';
 import { readQrCodes } from './image/readQrCodes';
 import { PREVIEW_LENGTH, rectifyRegion } from './image/rectifyRegion';
+import { locateCard } from './locateCard';
 import { traceStage } from './traceStage';
 import type { CardSide, DigitizedCard, DigitizedSide, OcrEngine } from './types';
 
-const OUTLINE_SEARCH = { sideLength: 400, lineCount: 50 };
-
 async function digitizeSide(engine: OcrEngine, side: CardSide, jpeg: Buffer): Promise<DigitizedSide> {
   const preview = await traceStage('decode', () => decodePhoto(jpeg, PREVIEW_LENGTH));
-  const textQuads = await traceStage('locate', () => engine.locateText(preview));
-  const outline = await traceStage('outline', async () =>
-    chooseOutline(await findOutlineCandidates(preview, OUTLINE_SEARCH), textQuads, preview),
-  );
-  const region = outline?.region ?? alignToText(textQuads, preview);
-  const card = await traceStage('rectify', () => rectifyRegion(jpeg, preview, region));
+  const location = await locateCard(engine, preview);
+  const card = await traceStage('rectify', () => rectifyRegion(jpeg, preview, location.region));
   const { rotation, lines } = await engine.recognizePage(card);
   const image = await rotateImage(card, rotation);
   const qrTexts = await traceStage('qr', () => readQrCodes(image));
 
   const scale = (await readPhotoSize(jpeg)).width / preview.width;
-  const corners = outline ? roundQuad(scaleQuad(rotateCorners(outline.corners, rotation / 90), scale)) : null;
+  const corners = location.corners ? roundQuad(scaleQuad(rotateCorners(location.corners, rotation / 90), scale)) : null;
   return { side, width: image.width, height: image.height, lines, qrTexts, image, corners };
 }
 

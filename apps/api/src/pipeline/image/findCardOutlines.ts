@@ -6,7 +6,8 @@ import { findOutlineCandidates } from './outline/findOutlineCandidates';
 import { decodePhoto, readPhotoSize } from './raster';
 import { PREVIEW_LENGTH, rectifyRegion } from './rectifyRegion';
 
-const OUTLINE_SEARCH = { sideLength: 720, lineCount: 220 };
+const SEARCH_LENGTH = 720;
+const EDGE_LINE_COUNT = 220;
 /** Trims the desk and any touching neighbour, and leaves no edge that could be taken for another outline. */
 const EDGE_TRIM = 0.004;
 const EXTRACTED_JPEG_QUALITY = 95;
@@ -31,8 +32,8 @@ function sortInReadingOrder(outlines: Quad[]): Quad[] {
  */
 export async function findCardOutlines(photo: Buffer): Promise<CardOutlines> {
   const size = await readPhotoSize(photo);
-  const preview = await decodePhoto(photo, OUTLINE_SEARCH.sideLength);
-  const cards = chooseSeparateCards(await findOutlineCandidates(preview, OUTLINE_SEARCH), preview);
+  const preview = await decodePhoto(photo, SEARCH_LENGTH);
+  const cards = chooseSeparateCards(await findOutlineCandidates(preview, EDGE_LINE_COUNT), preview);
   const outlines = cards.map((card) => roundQuad(scaleQuad(card, size.width / preview.width)));
   return { ...size, outlines: sortInReadingOrder(outlines) };
 }

@@ -16,8 +16,8 @@ export function mapQuad(quad: Quad, mapPoint: (point: Point) => Point): Quad {
   return quad.map(mapPoint) as Quad;
 }
 
-export function scaleQuad(quad: Quad, factor: number): Quad {
-  return mapQuad(quad, ([x, y]) => [x * factor, y * factor]);
+export function scaleQuad(quad: Quad, scaleX: number, scaleY = scaleX): Quad {
+  return mapQuad(quad, ([x, y]) => [x * scaleX, y * scaleY]);
 }
 
 export function roundQuad(quad: Quad): Quad {

@@ -14,8 +14,8 @@ import { loadHanClassifier } from './recognition/hanClassifier';
 import { loadLineReader, type LinePass } from './recognition/lineReader';
 import { resolveLines } from './recognition/resolveLines';
 
-const LOCATION_PIXEL_COUNT = 120_000;
-const DETECTION_PIXEL_COUNT = 300_000;
+const LOCATION_PIXEL_COUNT = 106_000;
+const DETECTION_PIXEL_COUNT = 260_000;
 
 interface Page {
   image: RasterImage;

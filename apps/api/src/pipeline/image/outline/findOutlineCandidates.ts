@@ -1,7 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 import type { Quad, RasterImage } from '../../types';
-import { computeArea, estimateAspectRatio, rotateCorners, scaleQuad, type Size } from '../geometry';
-import { resizeImage } from '../raster';
+import { computeArea, estimateAspectRatio, rotateCorners, type Size } from '../geometry';
 import { EdgeLine } from './edgeLine';
 import { findEdgeSegments } from './findEdgeSegments';
 import { computeGradientField } from './gradientField';
@@ -24,12 +23,6 @@ export interface OutlineCandidate {
   quality: number;
   /** The long side over the short side, corrected for perspective. */
   elongation: number;
-}
-
-export interface SearchOptions {
-  /** The long side, in pixels, of the reduced photo in which edges are found. */
-  sideLength: number;
-  lineCount: number;
 }
 
 /** The part of `line` between two other lines. */
@@ -105,13 +98,13 @@ function isMostlyVisible(quad: Quad, { width, height }: Size): boolean {
   return quad.every(([x, y]) => Math.abs(x / width - 0.5) < 0.65 && Math.abs(y / height - 0.5) < 0.65);
 }
 
-/** Finds the quadrilaterals whose four sides follow straight edges of `photo`, best `quality` first. */
-export async function findOutlineCandidates(photo: RasterImage, options: SearchOptions): Promise<OutlineCandidate[]> {
-  const scale = Math.max(photo.width, photo.height) / options.sideLength;
-  const size = { width: Math.round(photo.width / scale), height: Math.round(photo.height / scale) };
-  if (Math.min(size.width, size.height) < MIN_SIDE_LENGTH) return [];
-  const field = computeGradientField(await resizeImage(photo, size));
-  const lines = findEdgeSegments(field, options.lineCount).map((segment) => new EdgeLine(segment, field));
+/**
+ * Finds the quadrilaterals whose sides follow four of the `lineCount` longest straight edges of `photo`, best `quality`
+ * first. Lengths are tuned to a photo that is reduced until a card is 150 to 400 pixels long.
+ */
+export async function findOutlineCandidates(photo: RasterImage, lineCount: number): Promise<OutlineCandidate[]> {
+  const field = computeGradientField(photo);
+  const lines = findEdgeSegments(field, lineCount).map((segment) => new EdgeLine(segment, field));
   // The API process runs this search too, so other requests get a turn between its halves.
   await setImmediate();
 
@@ -133,7 +126,7 @@ export async function findOutlineCandidates(photo: RasterImage, options: SearchO
     .sort((first, second) => second.quality - first.quality)
     .slice(0, MAX_CANDIDATE_COUNT)
     .map(({ sides, support, quality }) => {
-      const quad = scaleQuad(getCorners(sides), scale);
+      const quad = getCorners(sides);
       return { quad, support, quality, elongation: computeElongation(estimateAspectRatio(quad, photo)) };
     })
     .filter(({ quad }) => isMostlyVisible(quad, photo));

@@ -26,16 +26,15 @@ export interface TextDetector {
 
 /** Returns normalised BGR planes of `width` by `height`, padded with the image's edge pixels. */
 function createInput(image: RasterImage, width: number, height: number): Float32Array {
+  const { data, width: imageWidth } = image;
   const input = new Float32Array(3 * width * height);
   for (let plane = 0, target = 0; plane < 3; plane++) {
-    const levels = Float32Array.from(
-      { length: 256 },
-      (_, level) => (level / 255 - BGR_MEANS[plane]!) / BGR_DEVIATIONS[plane]!,
-    );
-    for (let y = 0; y < height; y++) {
-      const rowOffset = 3 * Math.min(y, image.height - 1) * image.width + 2 - plane;
-      for (let x = 0; x < width; x++)
-        input[target++] = levels[image.data[rowOffset + 3 * Math.min(x, image.width - 1)]!]!;
+    const gain = 1 / (255 * BGR_DEVIATIONS[plane]!);
+    const bias = -BGR_MEANS[plane]! / BGR_DEVIATIONS[plane]!;
+    for (let y = 0; y < height; y++, target += width) {
+      const rowOffset = 3 * Math.min(y, image.height - 1) * imageWidth + 2 - plane;
+      for (let x = 0; x < imageWidth; x++) input[target + x] = data[rowOffset + 3 * x]! * gain + bias;
+      input.fill(input[target + imageWidth - 1]!, target + imageWidth, target + width);
     }
   }
   return input;

@@ -11,6 +11,7 @@ import { searchReadings, type Reading } from './searchReadings';
 
 const MIN_FRAME_COUNT = 3;
 const MAX_FRAME_COUNT = 400;
+const MIN_LOG_PROBABILITY = -10;
 
 /** The result of running the recogniser once on one line. */
 export interface LinePass extends EncodedStrip {
@@ -35,6 +36,13 @@ async function cropLine(image: RasterImage, crop: TextRegion, width: number): Pr
   return factor === 1 ? sampled : resizeImage(sampled, { width, height: STRIP_HEIGHT });
 }
 
+function exponentiateInPlace(values: Float32Array): Float32Array {
+  for (let index = 0; index < values.length; index++) {
+    values[index] = values[index]! < MIN_LOG_PROBABILITY ? 0 : Math.exp(values[index]!);
+  }
+  return values;
+}
+
 export async function loadLineReader(backbone: Backbone): Promise<LineReader> {
   const head = await loadModel<'classes' | 'orientation'>(MODEL_FILES.sequenceHead);
 
@@ -52,12 +60,12 @@ export async function loadLineReader(backbone: Backbone): Promise<LineReader> {
       normalizeStrip(framing.blurSigma ? await blurImage(crop, framing.blurSigma) : crop),
     );
     const { classes, orientation } = await head.run(encoded.features, [frameCount, 1, FEATURE_COUNT]);
-    const classProbabilities = classes.data.map(Math.exp);
+    const classProbabilities = exponentiateInPlace(classes.data);
     return {
       ...encoded,
       readings: searchReadings(classProbabilities, ALPHABET.length),
       classProbabilities,
-      orientationProbabilities: orientation.data.map(Math.exp),
+      orientationProbabilities: exponentiateInPlace(orientation.data),
       frameLength: length / frameCount,
     };
   }
