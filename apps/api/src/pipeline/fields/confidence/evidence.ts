@@ -19,6 +19,9 @@ export type Evidence = Record<'reading' | 'assignment', Record<string, number>>;
 
 type Measures = Record<string, (field: FieldInContext) => number | boolean>;
 
+/** However sure the OCR engine is of two fields that nearly agree, one of them is probably misread. */
+const MAX_CONTRADICTED_PROBABILITY = 0.5;
+
 const KNOWN_WORDS: TermCategory[] = [
   'titles',
   'titleModifiers',
@@ -88,7 +91,10 @@ const FIELD_MEASURES: Measures = {
 
 const READING_MEASURES: Measures = {
   ...FIELD_MEASURES,
-  readingProbability: ({ draft }) => toScaledLogOdds(draft.readingProbability),
+  readingProbability: (field) =>
+    toScaledLogOdds(
+      Math.min(field.draft.readingProbability, hasAgreement(field, 'similar') ? MAX_CONTRADICTED_PROBABILITY : 1),
+    ),
   confirmed: (field) => hasAgreement(field, 'same'),
   contradicted: (field) => hasAgreement(field, 'similar'),
   oddSpelling: ({ draft }) => rateOddities(draft.segment.text) < 0,
