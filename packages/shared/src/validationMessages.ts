@@ -18,6 +18,19 @@ const VALIDATION_MESSAGES = {
   }),
   nameOrCompany: () => ({ en: 'Enter a name or a company.', ja: '氏名または会社名を入力してください。' }),
   verificationCode: () => ({ en: 'Enter the six-digit code.', ja: '6桁のコードを入力してください。' }),
+  bookId: () => ({ en: 'Expected a book ID or "personal".', ja: '名刺帳のIDまたは "personal" を指定してください。' }),
+  imageSides: () => ({
+    en: 'Expected ["front"] or ["front", "back"].',
+    ja: '["front"] または ["front", "back"] を指定してください。',
+  }),
+  outline: () => ({
+    en: 'Expected eight comma-separated numbers: the corners of a convex outline, clockwise.',
+    ja: '凸四角形の頂点の座標8個を、時計回りにカンマ区切りで指定してください。',
+  }),
+  singleFile: () => ({
+    en: 'Send exactly one file, in the multipart field of this name.',
+    ja: 'この名前のマルチパート項目で、ファイルを1つだけ送信してください。',
+  }),
 } satisfies Record<string, (limit: string) => LocalizedText>;
 
 export type ValidationMessageKey = keyof typeof VALIDATION_MESSAGES;

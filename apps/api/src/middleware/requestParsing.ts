@@ -35,12 +35,21 @@ async function readUpload(
   try {
     await runMiddleware(multer({ limits, defParamCharset: 'utf8' }).single(fieldName), request, response);
   } catch (error) {
-    throw new ApiError(
-      hasErrorCode(error, 'LIMIT_FILE_SIZE') ? createFileTooLargeError(maxBytes) : commonErrors.malformed_request,
-    );
+    if (hasErrorCode(error, 'LIMIT_FILE_SIZE')) throw new ApiError(createFileTooLargeError(maxBytes));
+    if (hasErrorCode(error, 'LIMIT_UNEXPECTED_FILE', 'LIMIT_FILE_COUNT'))
+      throw createFieldError(fieldName, 'singleFile');
+    throw new ApiError(commonErrors.malformed_request);
   }
-  if (!request.file) throw createFieldError(fieldName, 'required');
+  if (!request.file) throw createFieldError(fieldName, 'singleFile');
   return { bytes: request.file.buffer, name: request.file.originalname };
+}
+
+/** `parseJson` skips a body of another type, which would turn an update into a successful no-op. */
+async function readJsonBody(request: Request, response: Response): Promise<void> {
+  if (request.is('json') === false && request.get('Content-Length') !== '0') {
+    throw new ApiError(commonErrors.json_required);
+  }
+  await runMiddleware(parseJson, request, response);
 }
 
 /** Returns the parsed `input`, or throws a 400 whose `fieldErrors` are keyed by the innermost property name. */
@@ -62,7 +71,7 @@ export async function parseRequest(endpoint: Endpoint, request: Request, respons
   const params = endpoint.params?.safeParse(request.params);
   if (params?.error) throw new ApiError(commonErrors.not_found);
   const file = endpoint.upload && (await readUpload(endpoint.upload, request, response));
-  if (endpoint.body && !file) await runMiddleware(parseJson, request, response);
+  if (endpoint.body && !file) await readJsonBody(request, response);
   const language = getLanguage(request);
   return {
     file,

@@ -46,6 +46,29 @@ test('malformed requests get a 4xx with a code and a message', async () => {
   }
 });
 
+test('a body that is not sent as JSON is refused, and an absent body is not', async () => {
+  const { api } = await createMember(server);
+  for (const type of ['text', 'form']) {
+    const { body } = await api.put('/profile-card').type(type).send('{"isPublic":false}').expect(415);
+    assert.equal(body.code, 'json_required');
+  }
+  await api.put('/profile-card').set('Content-Length', '0').expect(200);
+});
+
+test('a field error says what the property accepts', async () => {
+  const { api } = await createMember(server);
+  const file = Buffer.from('Name\nAda');
+  const cases = [
+    [api.post('/cards').send({ imageSides: ['back'] }), 'imageSides', /\["front"\] or/],
+    [api.get('/cards?bookId=mine'), 'bookId', /"personal"/],
+    [api.post('/cards/import').attach('upload', file, 'a.csv'), 'file', /exactly one file/],
+    [api.post('/cards/import').attach('file', file, 'a.csv').attach('file', file, 'b.csv'), 'file', /exactly one file/],
+  ];
+  for (const [request, propertyName, expectedMessage] of cases) {
+    assert.match((await request.expect(400)).body.fieldErrors[propertyName], expectedMessage);
+  }
+});
+
 test('the OpenAPI document describes every route', async () => {
   const { body: document } = await client.get('/openapi.json').expect(200);
   assert.equal(Object.values(document.paths).flatMap(Object.keys).length, ROUTES.length - 1);

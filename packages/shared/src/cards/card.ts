@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { idSchema, timestampSchema } from '../contract/endpoint';
+import { encodeIssueMessage } from '../validationMessages';
 import { cardFieldsSchema, fieldKeySchema } from './fields';
 
 /** Names the caller's personal book wherever a request takes a book ID. */
 export const PERSONAL_BOOK_ID = 'personal';
-export const bookIdSchema = z.union([z.literal(PERSONAL_BOOK_ID), idSchema]);
+export const bookIdSchema = z.union([z.literal(PERSONAL_BOOK_ID), z.guid(encodeIssueMessage('bookId')).toLowerCase()]);
 
 export const cardSideSchema = z.enum(['front', 'back']);
 export type CardSide = z.output<typeof cardSideSchema>;

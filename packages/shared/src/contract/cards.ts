@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { bookIdSchema, cardSchema, cardSideSchema } from '../cards/card';
 import { fieldChangesSchema, fieldKeySchema } from '../cards/fields';
 import { MAX_BATCH_SIZE, MAX_IMAGE_BYTES } from '../limits';
+import { encodeIssueMessage } from '../validationMessages';
 import { createPageSchema, idParamsSchema, idSchema, pageQuerySchema, type Endpoint } from './endpoint';
 
 const IMAGE_UPLOAD = { fieldName: 'image', maxBytes: MAX_IMAGE_BYTES };
@@ -34,7 +35,7 @@ function isConvexAndClockwise([a, b, c, d]: CardOutline): boolean {
 /** Parses the output of `outline.flat().join(',')`. */
 const outlinePartSchema = z
   .string()
-  .regex(/^[^,]+(,[^,]+){7}$/)
+  .regex(/^[^,]+(,[^,]+){7}$/, encodeIssueMessage('outline'))
   .describe('The eight coordinates of an outline, comma-separated. Only that part of the photo is kept.')
   .transform((text) =>
     [0, 2, 4, 6].map((index) =>
@@ -44,7 +45,7 @@ const outlinePartSchema = z
         .map(Number),
     ),
   )
-  .pipe(outlineSchema.refine(isConvexAndClockwise));
+  .pipe(outlineSchema.refine(isConvexAndClockwise, encodeIssueMessage('outline')));
 
 export const cardEndpoints = {
   createCard: {
@@ -59,7 +60,10 @@ export const cardEndpoints = {
       imageSides: z
         .array(cardSideSchema)
         .max(2)
-        .refine((sides) => sides.includes('front') && new Set(sides).size === sides.length)
+        .refine(
+          (sides) => sides.includes('front') && new Set(sides).size === sides.length,
+          encodeIssueMessage('imageSides'),
+        )
         .optional(),
     }),
     response: cardSchema,

@@ -15,6 +15,11 @@ export const commonErrors = defineErrors({
     ja: '見つからないか、すでに利用できなくなっています。',
   },
   request_too_large: { status: 413, en: 'The request is too large.', ja: 'リクエストが大きすぎます。' },
+  json_required: {
+    status: 415,
+    en: 'Send the request body as JSON, with Content-Type: application/json.',
+    ja: 'リクエスト本文は Content-Type: application/json を指定し、JSONで送信してください。',
+  },
   rate_limited: {
     status: 429,
     en: 'Too many attempts. Slow down and try again shortly.',
