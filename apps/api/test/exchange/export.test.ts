@@ -5,7 +5,11 @@ import { BOOK_EXPORT_FORMATS } from '@deckle/shared';
 import { parse } from 'csv-parse/sync';
 import { fromBufferPromise } from 'yauzl';
 import { fillPersonalBook } from '../../../../bench/support/fillBook';
+import { runTransaction } from '../../src/db/store';
 import { DAY_MS } from '../../src/lib/time';
+import { findCard } from '../../src/models/cards';
+import { replaceImages, stageCardImage } from '../../src/services/cards/cardImages';
+import { saveCard } from '../../src/services/cards/cardWrites';
 import { createBlankPhoto, createManualCard, startScan, uploadImage } from '../support/cards';
 import { createMember, createTeam, renewAccessToken } from '../support/clients';
 import { startTestServer } from '../support/testServer';
@@ -18,6 +22,23 @@ async function createCardWithMemo(member, text) {
   const card = await createManualCard(member, FIELDS);
   await member.api.post('/memos').send({ cardId: card.id, text }).expect(201);
   return card;
+}
+
+async function downloadArchive(file) {
+  const zipFile = await fromBufferPromise(await downloadFile(file));
+  const entries = {};
+  for await (const entry of zipFile.eachEntry())
+    entries[entry.fileName] = await buffer(await zipFile.openReadStreamPromise(entry));
+  return entries;
+}
+
+/** Stores `bytes` as they are, where an upload would re-encode them to a few hundred kilobytes. */
+async function storeFrontImage(cardId, bytes) {
+  const frontImagePath = await stageCardImage(server.context, cardId, bytes);
+  await runTransaction(server.context, async (transaction) => {
+    const card = await findCard(transaction, cardId, { forUpdate: true });
+    await saveCard(transaction, card, await replaceImages(transaction, card, { frontImagePath }));
+  });
 }
 
 test('every format imports as the same card, and as a duplicate in its own book', async () => {
@@ -83,15 +104,44 @@ test('the archive holds the account, memos and images', async () => {
   const member = await createMember(server);
   await createCardWithMemo(member, 'Met at the expo');
   await uploadImage(member, (await startScan(member)).id, await createBlankPhoto()).expect(201);
-  const zipFile = await fromBufferPromise(await downloadFile((await runExport(server, member, 'zip')).files[0]));
-  const entries = {};
-  for await (const entry of zipFile.eachEntry())
-    entries[entry.fileName] = await buffer(await zipFile.openReadStreamPromise(entry));
+  const entries = await downloadArchive((await runExport(server, member, 'zip')).files[0]);
 
   assert.equal(JSON.parse(entries['account.json']).user.email, member.email);
   const [scannedCard, { memos }] = JSON.parse(entries['cards.json']);
   assert.deepEqual([memos[0].text, memos[0].authorName], ['Met at the expo', 'Test Member']);
   assert.equal(entries[scannedCard.images[0]].toString('hex', 0, 3), 'ffd8ff');
+});
+
+test('an archive starts a new part after 48 MB of images, and each part holds its own cards and images', async () => {
+  const member = await createMember(server);
+  const imagesByName = {
+    Oldest: Buffer.alloc(8, 1),
+    Older: Buffer.alloc(8, 2),
+    Newer: Buffer.alloc(24 * 2 ** 20, 3),
+    Newest: Buffer.alloc(24 * 2 ** 20, 4),
+  };
+  for (const [fullName, bytes] of Object.entries(imagesByName)) {
+    await storeFrontImage((await createManualCard(member, { fullName })).id, bytes);
+    server.advanceClock(1);
+  }
+  const { files } = await runExport(server, member, 'zip');
+  const parts = [];
+  for (const file of files) {
+    const entries = await downloadArchive(file);
+    const cards = JSON.parse(entries['cards.json']);
+    for (const { fields, images } of cards) assert.ok(entries[images[0]].equals(imagesByName[fields.fullName]));
+    assert.deepEqual(Object.keys(entries), [
+      'account.json',
+      'cards.json',
+      'cards.csv',
+      ...cards.flatMap(({ images }) => images),
+    ]);
+    parts.push([file.name.split('-').at(-1), file.rowCount, cards.map(({ fields }) => fields.fullName)]);
+  }
+  assert.deepEqual(parts, [
+    ['part1.zip', 2, ['Newest', 'Newer']],
+    ['part2.zip', 2, ['Older', 'Oldest']],
+  ]);
 });
 
 test('an export and its files are deleted after a day', async () => {
