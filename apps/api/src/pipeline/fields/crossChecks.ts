@@ -12,7 +12,7 @@ const MIN_NATIONAL_DIGIT_COUNT = 8;
 function simplifySpelling(word: string): string {
   return word
     .replace(/([aou])e/g, '$1')
-    .replace(/o[uoh](?![aeiou])/g, 'o')
+    .replace(/o[uo]|oh(?![aeiou])/g, 'o')
     .replace(/uu/g, 'u');
 }
 

@@ -50,7 +50,7 @@ function hasBuilding(tagged: TaggedText): boolean {
 }
 
 function hasHouseNumber({ text }: TaggedText): boolean {
-  return /^\d{1,5}[a-z]?(?:[/-]\d+)?,? \p{Lu}\p{L}+ \p{L}|\p{L}{3},? (?:n[º°o.]+ ?)?\d{1,3} ?[a-z]?(?:$|[,\n])/u.test(
+  return /^\d{1,5}[a-z]?(?:[/-]\d+)?,? \p{Lu}[\p{L}'-]+ \p{L}|\p{L}{3},? (?:n[º°o.]+ ?)?\d{1,3} ?[a-z]?(?:$|[,\n])/u.test(
     text,
   );
 }

@@ -77,7 +77,7 @@ function hasLeadingInitials({ tokens: [first, ...others] }: Candidate): boolean 
 
 /** A Latin word mark beside a CJK name that is complete without it. */
 function hasWordMark({ text, isCjk }: Candidate): boolean {
-  const remainder = text.replace(/^[A-Za-z ]{4,}\s|\s[A-Za-z .,]{4,}$/, '');
+  const remainder = text.replace(/^(?:[A-Za-z ]{4,}|\([A-Z]+\))\s|\s[A-Za-z .,]{4,}$/, '');
   return isCjk && remainder !== text && !isGeneric(tagText(remainder));
 }
 

@@ -81,6 +81,7 @@ export const NAME_MODEL: FieldModel = {
       ({ tokens, isCjk, text }, { language }) => isCjk && language === 'ja' && tokens.length < 3 && !/\s/.test(text),
     ],
     onlyFamilyName: [-5, (candidate) => getCoverage(candidate, 'japaneseFamilyNames') === 1],
+    onlyCjkGivenName: [-3, (candidate) => candidate.isCjk && getCoverage(candidate, 'givenNames') === 1],
     honorificOrPostNominal: [
       2,
       (candidate) =>
