@@ -167,7 +167,12 @@ test('the watchdog kills a process whose main thread is blocked', async () => {
 test("no sentinel is in a dump, the binary log, the bucket, the metrics or any log, Caddy's errors included", async () => {
   const secrets = [...(await runMemberScenario(deployment, photo)).secrets, 'monahan', 'oakhythe'];
   const metrics = await Promise.all(deployment.listReplicas().map((replica) => replica.readMetrics()));
-  await Promise.all(apis.map(({ program }) => program.stop('SIGKILL')));
+  await Promise.all(
+    [deployment.caddy, ...apis.map(({ program }) => program)].map((program) => program.stop('SIGKILL')),
+  );
+  // Caddy logs an error that the Caddyfile handles only at this level.
+  deployment.caddy = deployment.startCaddy({ globalOptions: ['debug'] });
+  await deployment.caddy.waitForOutput('serving initial configuration');
   const { body } = await member.api.get('/cards?q=sentinel').set('Referer', `${deployment.url}/c/sentinel`).expect(503);
   assert.equal(body.code, 'unavailable');
   await deployment.caddy.waitForOutput('http.log.error');

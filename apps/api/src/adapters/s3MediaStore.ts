@@ -1,5 +1,5 @@
 import { NoSuchKey, paginateListObjectsV2, S3 } from '@aws-sdk/client-s3';
-import type { AgentOptions } from 'node:https';
+import { Agent, type AgentOptions } from 'node:https';
 import { SECOND_MS } from '../lib/time';
 import type { MediaStore } from './mediaStore';
 
@@ -14,14 +14,17 @@ export interface S3Options {
 
 const CONNECTION_TIMEOUT_MS = 5 * SECOND_MS;
 const SOCKET_TIMEOUT_MS = 20 * SECOND_MS;
+const MAX_SOCKET_COUNT = 50;
 
 export function createS3MediaStore({ bucket: Bucket, tls, ...options }: S3Options): MediaStore {
+  // Given options and no agent, the SDK sends large bodies through a default agent that ignores `tls`.
+  const httpsAgent = new Agent({ ...tls, keepAlive: true, maxSockets: MAX_SOCKET_COUNT });
   const client = new S3({
     ...options,
     // Several S3-compatible services reject the SDK's optional checksum headers. AES-GCM detects corruption instead.
     requestChecksumCalculation: 'WHEN_REQUIRED',
     responseChecksumValidation: 'WHEN_REQUIRED',
-    requestHandler: { connectionTimeout: CONNECTION_TIMEOUT_MS, socketTimeout: SOCKET_TIMEOUT_MS, httpsAgent: tls },
+    requestHandler: { connectionTimeout: CONNECTION_TIMEOUT_MS, socketTimeout: SOCKET_TIMEOUT_MS, httpsAgent },
   });
   return {
     async putObject(path, bytes) {

@@ -35,13 +35,15 @@ async function createReplica(deployment, entryName) {
 }
 
 /** Runs deploy/Caddyfile as it is, on loopback and with no ACME. */
-function startCaddy({ url, apis, authority, certificate }, overrides) {
+function startCaddy({ url, apis, authority, certificate }, { globalOptions = [], ...overrides } = {}) {
   const environment = {
     PUBLIC_URL: url,
     PUBLIC_CERTIFICATE: `${certificate.certFile} ${certificate.keyFile}`,
     INTERNAL_CA_FILE: authority.certFile,
     API_UPSTREAMS: apis.map(({ port }) => `127.0.0.1:${port}`).join(' '),
-    CADDY_GLOBAL_OPTIONS: 'auto_https off\nocsp_stapling off\ndefault_bind 127.0.0.1',
+    CADDY_GLOBAL_OPTIONS: ['auto_https off', 'ocsp_stapling off', 'default_bind 127.0.0.1', ...globalOptions].join(
+      '\n',
+    ),
     ...overrides,
   };
   return startProgram('caddy', ['run', '--config', join(DEPLOY_DIRECTORY, 'Caddyfile')], { environment });
