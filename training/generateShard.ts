@@ -81,8 +81,8 @@ function createLabel({ text, icon, prefix }: LineSpecification): string {
     .replace(/\ufffd+/g, UNREADABLE_CHARACTER);
 }
 
-function convertToBfloat16(values: Float32Array): Uint16Array {
-  return new Uint16Array(new Uint32Array(values.buffer).map((bits) => (bits + 0x8000) >>> 16));
+function convertToBfloat16(values: Float32Array): Buffer {
+  return Buffer.from(new Uint16Array(new Uint32Array(values.buffer).map((bits) => (bits + 0x8000) >>> 16)).buffer);
 }
 
 const shardPath = join(options['output-directory'], `${options['han-only'] ? 'han' : 'shard'}-${options.seed}`);
