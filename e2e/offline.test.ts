@@ -59,7 +59,9 @@ test('a scan, an edit and a memo made offline survive a reload and reach the ser
   await getButton(page, 'Save').click();
   await expect(getButton(page, 'Card actions')).toBeVisible();
 
-  await page.goto(`${server.url}/app/cards`);
+  await page.reload();
+  await expect(getVisibleText(page, 'Met at the expo')).toBeVisible();
+  await page.goto(`${server.url}/app`);
   await expect(getCardRows(page)).toContainText(['Digitising…', 'Pending']);
   await expect(getCardRows(page).locator('img[src^="blob:"]')).toHaveCount(2);
   await getInput(page, 'Search cards').fill('director');

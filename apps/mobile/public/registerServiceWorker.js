@@ -1,1 +1,1 @@
-navigator.serviceWorker?.register('/app/sw.js');
+navigator.serviceWorker?.register('/app/sw.js', { scope: '/app' });

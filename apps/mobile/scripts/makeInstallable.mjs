@@ -25,6 +25,8 @@ const { count, size, warnings } = await generateSW({
   maximumFileSizeToCacheInBytes: MAX_PRECACHED_FILE_BYTES,
   dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
   navigateFallback: 'index.html',
+  // The scope is a plain prefix, so it also covers paths such as /apple-app-site-association.
+  navigateFallbackAllowlist: [new RegExp(`^${BASE_URL}(?:[/?]|$)`)],
   swDest: join(outputDirectory, 'sw.js'),
   inlineWorkboxRuntime: true,
   cleanupOutdatedCaches: true,

@@ -11,6 +11,8 @@ export function serveStaticFiles(directory: string): RequestHandler {
         'Cache-Control',
         HASHED_FILE_NAME.test(basename(path)) ? 'public, max-age=31536000, immutable' : 'no-cache',
       );
+      // The default scope ends in a slash, which would leave the bare mount path without an offline page.
+      if (basename(path) === 'sw.js') response.set('Service-Worker-Allowed', response.req.baseUrl);
     },
   });
 }
