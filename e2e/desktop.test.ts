@@ -130,3 +130,14 @@ test('an unknown address says so and leads to the cards', async (testContext) =>
   await getButton(page, 'Go to your cards').click();
   await expect(getCardRows(page)).toHaveCount(NAMES.length);
 });
+
+test('the error of a field at the bottom edge of a form scrolls into view', async (testContext) => {
+  const { page } = await openCardBook(testContext);
+  await page.setViewportSize({ ...DESKTOP.viewport, height: 600 });
+  await page.keyboard.press('n');
+  await getInput(page, 'Name').fill('Pat Doe');
+  await getInput(page, 'Website').fill('not a web address');
+  await getInput(page, 'Website').evaluate((input) => input.scrollIntoView({ block: 'end' }));
+  await getButton(page, 'Save').click();
+  await expect(getVisibleText(page, /^Enter a web address/)).toBeInViewport({ ratio: 0.9 });
+});

@@ -1,8 +1,9 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { spacing } from '../theme';
 
 interface StackProps extends ViewProps {
+  ref?: Ref<View>;
   gap?: keyof typeof spacing | 'none';
   /** Takes the remaining space of its parent. */
   isFlexible?: boolean;

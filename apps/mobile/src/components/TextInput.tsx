@@ -1,7 +1,12 @@
 import { Input, InputField } from '@gluestack-ui/themed';
-import { useId, useState, type ReactElement, type Ref } from 'react';
+import { useEffect, useId, useRef, useState, type ReactElement, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { TextInput as NativeTextInput, TextInputProps as NativeTextInputProps } from 'react-native';
+import {
+  Platform,
+  type TextInput as NativeTextInput,
+  type TextInputProps as NativeTextInputProps,
+  type View,
+} from 'react-native';
 import { createStyles, useTheme } from '../theme';
 import { IconButton } from './IconButton';
 import { Column } from './Stack';
@@ -31,6 +36,16 @@ export interface TextInputProps extends Omit<NativeTextInputProps, 'style'> {
   ref?: Ref<NativeTextInput>;
 }
 
+/** A browser scrolls only a focused input itself into view, which can leave its error behind a form's footer. */
+function useScrollIntoView(isEnabled: boolean): Ref<View> {
+  const viewRef = useRef<View>(null);
+  useEffect(() => {
+    if (isEnabled && Platform.OS === 'web' && viewRef.current instanceof HTMLElement)
+      viewRef.current.scrollIntoView({ block: 'nearest' });
+  }, [isEnabled]);
+  return viewRef;
+}
+
 /** A labelled input. In a react-hook-form form, use `TextField`. */
 export function TextInput({
   label,
@@ -53,9 +68,10 @@ export function TextInput({
   const isInvalid = Boolean(errorMessage);
   const activeColor = isInvalid ? colors.danger : colors.primary;
   const description = errorMessage ?? hint;
+  const containerRef = useScrollIntoView(isFocused && isInvalid);
 
   return (
-    <Column gap="xs">
+    <Column ref={containerRef} gap="xs">
       <Text variant="label" color="textMuted">
         {label}
       </Text>
