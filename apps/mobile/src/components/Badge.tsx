@@ -1,6 +1,5 @@
-import { Badge as GluestackBadge } from '@gluestack-ui/themed';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { radius, spacing, useTheme } from '../theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -16,12 +15,12 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
   const { colors } = useTheme();
   const { background, foreground } = TONES[tone];
   return (
-    <GluestackBadge style={[styles.badge, { backgroundColor: colors[background] }]}>
+    <View style={[styles.badge, { backgroundColor: colors[background] }]}>
       {icon && <Icon name={icon} size={13} color={foreground} />}
       <Text variant="caption" color={foreground} style={styles.label}>
         {label}
       </Text>
-    </GluestackBadge>
+    </View>
   );
 }
 

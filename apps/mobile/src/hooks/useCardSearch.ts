@@ -1,5 +1,5 @@
 import { PERSONAL_BOOK_ID } from '@deckle/shared';
-import { useDeferredValue, useEffect, useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useServerSearch } from '../api/cards';
 import { prepareSearchIndex, prepareSearchText, searchCards, type CardSearchResult } from '../store/cardSearch';
 import { useAppSelector } from '../store/DataProvider';
@@ -24,17 +24,20 @@ function useSearchPreparation(cards: LocalCard[]): void {
   }, [cards]);
 }
 
-/**
- * Searches the cache at each keystroke. For shared books, where colleagues may have added cards since the last sync,
- * and before the first sync is complete, the server's matches are added to the cache as well.
- */
+/** Searches the cache. */
 export function useCardSearch(query: string, bookId?: string, sortOrder?: CardSortOrder): CardSearchResult {
   const cards = useCards(bookId, sortOrder);
+  useSearchPreparation(cards);
+  return useMemo(() => searchCards(cards, query), [cards, query]);
+}
+
+/**
+ * Adds the server's matches for `query` to the cache where that may be incomplete: before the first sync, and for
+ * shared books, to which colleagues may have added cards since the last one.
+ */
+export function useServerMatches(query: string, bookId: string | undefined): void {
   const mayBeIncomplete = useAppSelector(
     ({ sync }) => !sync.hasSynced || (bookId !== PERSONAL_BOOK_ID && sync.books.length > 0),
   );
-  const deferredQuery = useDeferredValue(query);
-  useSearchPreparation(cards);
   useServerSearch(useDebouncedValue(mayBeIncomplete ? query : ''), bookId);
-  return useMemo(() => searchCards(cards, deferredQuery), [cards, deferredQuery]);
 }

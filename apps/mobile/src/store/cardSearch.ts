@@ -6,11 +6,13 @@ import {
   parseSearchQuery,
   PHONE_FIELD_KEYS,
 } from '@deckle/shared';
-import Fuse from 'fuse.js';
+import Fuse, { type FuseIndex } from 'fuse.js';
+import { shallowEqual } from 'react-redux';
 import { memoizeByIdentity } from '../lib/collections';
 import type { LocalCard, LocalMemo } from './types';
 
 const MIN_PHONE_DIGITS = 3;
+const FUSE_OPTIONS = { useExtendedSearch: true, isCaseSensitive: true, shouldSort: false };
 
 /** A match outside the fields that the server searches. `text` is the whole memo, address or number. */
 export interface OtherMatch {
@@ -24,6 +26,12 @@ export interface CardSearchResult {
   otherMatches: OtherMatch[];
   /** Returns the `[start, end)` ranges of `text` to highlight. */
   getMatchRanges: (text: string, kind?: OtherMatch['kind']) => [number, number][];
+}
+
+interface TermMatches {
+  alternatives: string[];
+  /** The fuse.js index records of the cards that contain one of `alternatives`. */
+  records: ReturnType<FuseIndex<string>['toJSON']>['records'];
 }
 
 /** Replaces the characters that are syntax in an extended fuse.js pattern with ones that search text never holds. */
@@ -42,21 +50,29 @@ const getOtherSearchText = memoizeByIdentity(({ fields, memos }: LocalCard) =>
   [getEmailSearchText(fields), ...memos.map(getMemoSearchText)].join(''),
 );
 
-const getIndex = memoizeByIdentity((cards: LocalCard[]) => ({
-  fuse: new Fuse(
-    cards.map(({ fields }) => getCardSearchText(fields)),
-    { useExtendedSearch: true, isCaseSensitive: true, shouldSort: false },
-  ),
-  otherSearchTexts: cards.map(getOtherSearchText),
-  /** The matching card indexes for each pattern of the last query. A keystroke changes only one of them. */
-  lastMatches: new Map<string, number[]>(),
-}));
+/** The digits of a card's phone numbers in one string, for the same purpose. */
+const getPhoneDigits = memoizeByIdentity((fields: LocalCard['fields']) =>
+  extractDigits(PHONE_FIELD_KEYS.map((key) => fields[key]).join('')),
+);
+
+const getIndex = memoizeByIdentity((cards: LocalCard[]) => {
+  const searchTexts = cards.map(({ fields }) => getCardSearchText(fields));
+  return {
+    searchTexts,
+    records: Fuse.createIndex([], searchTexts).toJSON().records,
+    otherSearchTexts: cards.map(getOtherSearchText),
+    phoneDigits: cards.map(({ fields }) => getPhoneDigits(fields)),
+    /** The matches of each term of the last query. */
+    lastMatches: [] as TermMatches[],
+  };
+});
 
 /** Normalises the text of `cards` ahead of time, so that the first keystroke does not pay for it. */
 export function prepareSearchText(cards: LocalCard[]): void {
   for (const card of cards) {
     getCardSearchText(card.fields);
     getOtherSearchText(card);
+    getPhoneDigits(card.fields);
   }
 }
 
@@ -64,28 +80,53 @@ export function prepareSearchIndex(cards: LocalCard[]): void {
   getIndex(cards);
 }
 
-/** Returns, per card, the number of distinct `terms` that it lacks. The `'` operator is an exact substring match. */
+/**
+ * A keystroke usually extends one term and leaves the others unchanged, so only the last matches of that term are
+ * searched again. The `'` operator is an exact substring match.
+ */
+function findTermMatches(cards: LocalCard[], alternatives: string[]): TermMatches {
+  const index = getIndex(cards);
+  const unchangedMatches = index.lastMatches.find((matches) => shallowEqual(matches.alternatives, alternatives));
+  if (unchangedMatches) return unchangedMatches;
+
+  const { records } =
+    index.lastMatches.find((matches) =>
+      alternatives.every((text) => matchesSearchQuery(text, [matches.alternatives])),
+    ) ?? index;
+  const fuse = new Fuse(index.searchTexts, FUSE_OPTIONS, Fuse.parseIndex({ keys: [], records }));
+  const pattern = alternatives.map((text) => `'${escapeOperators(text)}`).join(' | ');
+  const cardIndexes = new Set(fuse.search(pattern).map(({ refIndex }) => refIndex));
+  return { alternatives, records: records.filter((record) => cardIndexes.has(record.i)) };
+}
+
+/** Returns, per card, the number of `terms` that it lacks. */
 function countMissingTerms(cards: LocalCard[], terms: string[][]): Uint16Array {
   const index = getIndex(cards);
-  const patterns = terms.map((alternatives) => alternatives.map((text) => `'${escapeOperators(text)}`).join(' | '));
-  const findMatches = (pattern: string): number[] =>
-    index.lastMatches.get(pattern) ?? index.fuse.search(pattern).map(({ refIndex }) => refIndex);
-  index.lastMatches = new Map(patterns.map((pattern) => [pattern, findMatches(pattern)]));
-
-  const missingCounts = new Uint16Array(cards.length).fill(index.lastMatches.size);
-  for (const cardIndexes of index.lastMatches.values()) {
-    for (const cardIndex of cardIndexes) missingCounts[cardIndex] = (missingCounts[cardIndex] ?? 0) - 1;
+  index.lastMatches = terms.map((alternatives) => findTermMatches(cards, alternatives));
+  const missingCounts = new Uint16Array(cards.length).fill(terms.length);
+  for (const { records } of index.lastMatches) {
+    for (const { i: cardIndex } of records) missingCounts[cardIndex] = (missingCounts[cardIndex] ?? 0) - 1;
   }
   return missingCounts;
 }
 
-/** Returns a pattern for the digits of `query` with any separators between them, or `null` if it is no phone number. */
-function createPhonePattern(query: string): RegExp | null {
+function extractDigits(text: string): string {
+  return text.replace(/\D/g, '');
+}
+
+/**
+ * Returns `null` if `query` is no phone number. `pattern` matches its digits with any separators between them, and the
+ * digits of every match include `requiredDigits`.
+ */
+function parsePhoneQuery(query: string): { pattern: RegExp; requiredDigits: string } | null {
   const text = query.normalize('NFKC');
-  const digits = text.match(/\d/g) ?? [];
+  const digits = extractDigits(text);
   if (digits.length < MIN_PHONE_DIGITS || !/^[\d\s+().\-‐−ー]+$/.test(text)) return null;
   // A leading 0 is a trunk prefix, which the international form replaces with the country code.
-  return new RegExp(digits.join('\\D*').replace(/^0(?!\\D\*0)/, '(?:0|\\+\\d{1,3})'));
+  return {
+    pattern: new RegExp([...digits].join('\\D*').replace(/^0(?!\\D\*0)/, '(?:0|\\+\\d{1,3})')),
+    requiredDigits: digits.replace(/^0/, ''),
+  };
 }
 
 function findTextMatch(card: LocalCard, terms: string[][]): OtherMatch | undefined {
@@ -107,15 +148,15 @@ export function searchCards(cards: LocalCard[], query: string): CardSearchResult
   const terms = parseSearchQuery(query);
   if (terms.length === 0) return { cards, otherMatches: [], getMatchRanges: findNoRanges };
 
-  const phonePattern = createPhonePattern(query);
+  const phoneQuery = parsePhoneQuery(query);
   const missingCounts = countMissingTerms(cards, terms);
-  const { otherSearchTexts } = getIndex(cards);
+  const { otherSearchTexts, phoneDigits } = getIndex(cards);
   const result: CardSearchResult = {
     cards: [],
     otherMatches: [],
     getMatchRanges(text, kind) {
       if (kind !== 'phone') return findMatchRanges(text, terms);
-      const match = phonePattern?.exec(text);
+      const match = phoneQuery?.pattern.exec(text);
       return match ? [[match.index, match.index + match[0].length]] : [];
     },
   };
@@ -123,7 +164,9 @@ export function searchCards(cards: LocalCard[], query: string): CardSearchResult
     if (missingCounts[index] === 0) return result.cards.push(card);
     const otherMatch =
       (matchesSearchQuery(otherSearchTexts[index] ?? '', terms) && findTextMatch(card, terms)) ||
-      (phonePattern && findPhoneMatch(card, phonePattern));
+      (phoneQuery &&
+        phoneDigits[index]?.includes(phoneQuery.requiredDigits) &&
+        findPhoneMatch(card, phoneQuery.pattern));
     if (otherMatch) result.otherMatches.push(otherMatch);
   });
   return result;

@@ -1,5 +1,5 @@
 import type { CardSnapshot } from '@deckle/shared';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
 import { Text } from '..';
 import { useMediaUri } from '../../hooks/useMediaUri';
@@ -7,9 +7,10 @@ import { getInitials } from '../../lib/initials';
 import { createStyles } from '../../theme';
 
 /** The card's photo or, without one, a drawn card with its initials. */
-export function CardThumbnail({ card }: { card: CardSnapshot }): ReactElement {
+export const CardThumbnail = memo(function CardThumbnail({ card }: { card: CardSnapshot }): ReactElement {
   const styles = useStyles();
-  const uri = useMediaUri(card.thumbnailPath ?? card.frontImagePath);
+  // The server withholds the images of a card in the trash.
+  const uri = useMediaUri(card.deletedAt ? null : (card.thumbnailPath ?? card.frontImagePath));
   return (
     <View aria-hidden style={[styles.frame, !uri && styles.drawing]}>
       {uri ? (
@@ -29,7 +30,7 @@ export function CardThumbnail({ card }: { card: CardSnapshot }): ReactElement {
       )}
     </View>
   );
-}
+});
 
 const useStyles = createStyles(({ colors, sizes, spacing }) => ({
   frame: {

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { useMemo, useRef, useState, type ReactElement } from 'react';
+import { memo, useMemo, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { Fab, OfflineNotice, Tabs } from '../..';
@@ -25,11 +25,16 @@ interface CardBookProps {
   openCardId?: string;
 }
 
+const ScanFab = memo(function ScanFab({ bookId }: { bookId: string }): ReactElement {
+  const { t } = useTranslation('cards');
+  const { navigate } = useNavigation();
+  return <Fab variant="accent" icon="scan" label={t('scan')} onPress={() => navigate('Scan', { bookId })} />;
+});
+
 /** The list of cards with its search and book tabs. During a search the tabs filter the results. */
 export function CardBook({ isVisible, openCardId }: CardBookProps): ReactElement {
   const { t } = useTranslation('cards');
   const styles = useStyles();
-  const navigation = useNavigation();
   const isDesktop = useIsDesktop();
   const { sortOrder } = usePreferences();
   const { bookId, selectBook } = useSelectedBook();
@@ -59,7 +64,7 @@ export function CardBook({ isVisible, openCardId }: CardBookProps): ReactElement
   return (
     <View style={styles.container}>
       <CardBookBar bookId={bookId} cards={cards} selection={selection}>
-        <CardSearchBar ref={searchInputRef} onChangeQuery={changeQuery} />
+        <CardSearchBar ref={searchInputRef} bookId={searchedBookId} onChangeQuery={changeQuery} />
         <Tabs
           options={isSearching ? [{ value: ALL_BOOKS, label: t('search.allBooks') }, ...bookOptions] : bookOptions}
           value={listedBookId ?? ALL_BOOKS}
@@ -85,9 +90,7 @@ export function CardBook({ isVisible, openCardId }: CardBookProps): ReactElement
         }
       />
       {selection.isActive && isVisible && <SelectionActions selection={selection} />}
-      {!selection.isActive && !isDesktop && (
-        <Fab variant="accent" icon="scan" label={t('scan')} onPress={() => navigation.navigate('Scan', { bookId })} />
-      )}
+      {!selection.isActive && !isDesktop && <ScanFab bookId={bookId} />}
     </View>
   );
 }

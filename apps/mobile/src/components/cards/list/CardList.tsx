@@ -12,7 +12,11 @@ import { CardRow, type CardRowProps, type SearchResult } from './CardRow';
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 100 };
 const BROWSE_LIST_PROPS = { windowSize: 7 };
 /** Each keystroke replaces every row, so a search renders few rows and updates them in place instead of remounting. */
-const SEARCH_LIST_PROPS = { windowSize: 2, keyExtractor: (_card: LocalCard, index: number) => String(index) };
+const SEARCH_LIST_PROPS = {
+  windowSize: 2,
+  initialNumToRender: 8,
+  keyExtractor: (_card: LocalCard, index: number) => String(index),
+};
 
 interface CardListProps {
   /** During a search, the cards of `result` followed by the cards of its other matches. */
@@ -95,6 +99,8 @@ export function CardList({
 
   return (
     <FlatList
+      // Without a remount, the first keystroke would fill the larger window that browsing left behind.
+      key={isSearching ? 'search' : 'browse'}
       ref={listRef}
       data={cards}
       renderItem={renderItem}

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Button, OptionSheet, Row, Text } from '../..';
@@ -8,14 +8,9 @@ import { ScanQueueBanner } from '../../scan/ScanQueueBanner';
 import { EmailNotice } from '../../settings/EmailNotice';
 import { RejectedChanges } from '../RejectedChanges';
 
-/** The notices above the list, then the number of cards and their order. */
-export function CardListHeader({ cardCount }: { cardCount: number }): ReactElement {
-  const { t } = useTranslation(['cards', 'common']);
+const ListNotices = memo(function ListNotices(): ReactElement {
   const styles = useStyles();
-  const { sortOrder, updatePreferences } = usePreferences();
   const { mustChangeEmail } = useCurrentUser();
-  const [isSortOpen, setIsSortOpen] = useState(false);
-  const sortLabel = t(`sort.${sortOrder}`);
   return (
     <>
       {mustChangeEmail && (
@@ -25,29 +20,51 @@ export function CardListHeader({ cardCount }: { cardCount: number }): ReactEleme
       )}
       <RejectedChanges style={styles.notice} />
       <ScanQueueBanner />
+    </>
+  );
+});
+
+const SortButton = memo(function SortButton(): ReactElement {
+  const { t } = useTranslation('cards', { keyPrefix: 'sort' });
+  const { sortOrder, updatePreferences } = usePreferences();
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <Button
+        variant="text"
+        isCompact
+        icon="swap-vertical"
+        label={t(sortOrder)}
+        accessibilityLabel={t('button', { order: t(sortOrder) })}
+        onPress={() => setIsOpen(true)}
+      />
+      <OptionSheet
+        isOpen={isOpen}
+        title={t('title')}
+        options={SORT_ORDERS.map((value) => ({ value, label: t(value) }))}
+        value={sortOrder}
+        onChange={(value) => updatePreferences({ sortOrder: value })}
+        onClose={() => setIsOpen(false)}
+      />
+    </>
+  );
+});
+
+/** The notices above the list, then the number of cards and their order. A keystroke renders only the number. */
+export function CardListHeader({ cardCount }: { cardCount: number }): ReactElement {
+  const { t } = useTranslation();
+  const styles = useStyles();
+  return (
+    <>
+      <ListNotices />
       {cardCount > 0 && (
         <Row isWrapping style={styles.summary}>
           <Text role="status" variant="label" color="textMuted">
-            {t('common:cardCount', { count: cardCount })}
+            {t('cardCount', { count: cardCount })}
           </Text>
-          <Button
-            variant="text"
-            isCompact
-            icon="swap-vertical"
-            label={sortLabel}
-            accessibilityLabel={t('sort.button', { order: sortLabel })}
-            onPress={() => setIsSortOpen(true)}
-          />
+          <SortButton />
         </Row>
       )}
-      <OptionSheet
-        isOpen={isSortOpen}
-        title={t('sort.title')}
-        options={SORT_ORDERS.map((value) => ({ value, label: t(`sort.${value}`) }))}
-        value={sortOrder}
-        onChange={(value) => updatePreferences({ sortOrder: value })}
-        onClose={() => setIsSortOpen(false)}
-      />
     </>
   );
 }
