@@ -6,9 +6,11 @@ import {
   type ProfileCard,
   type ProfileScan,
 } from '@deckle/shared';
-import { skipToken, useMutation, useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
+import { skipToken, useMutation, useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { readImageBlob } from '../lib/imageStore';
 import type { Photo } from '../lib/photos';
+import { profileCardReceived } from '../store/actions';
+import { useDataLayer } from '../store/DataProvider';
 import { callApi, downloadBytes } from './client';
 import { useSyncedMutation, type BodyMutation, type Mutation } from './mutations';
 
@@ -16,9 +18,14 @@ const PROFILE_KEY = ['profileCard'];
 const SCAN_POLL_INTERVAL_MS = 500;
 
 export function useProfileCard(): UseQueryResult<ProfileCard> {
+  const { store } = useDataLayer();
   return useQuery({
     queryKey: PROFILE_KEY,
-    queryFn: ({ signal }) => callApi(profileEndpoints.getProfileCard, { signal }),
+    async queryFn({ signal }) {
+      const profile = await callApi(profileEndpoints.getProfileCard, { signal });
+      store.dispatch(profileCardReceived(profile));
+      return profile;
+    },
   });
 }
 
@@ -26,13 +33,14 @@ export function useProfileCard(): UseQueryResult<ProfileCard> {
 function useProfileMutation<Variables>(
   mutationFn: (variables: Variables) => Promise<ProfileCard>,
 ): Mutation<Variables, ProfileCard> {
-  const queryClient = useQueryClient();
+  const { store, queryClient } = useDataLayer();
   return useMutation({
     mutationFn,
     scope: { id: 'profileCard' },
     async onSuccess(profile) {
       await queryClient.cancelQueries({ queryKey: PROFILE_KEY });
       queryClient.setQueryData(PROFILE_KEY, profile);
+      store.dispatch(profileCardReceived(profile));
     },
   });
 }

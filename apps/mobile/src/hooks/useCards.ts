@@ -1,5 +1,5 @@
 import { isFinalStatus } from '@deckle/shared';
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useCardPolling } from '../api/cards';
 import { sortCards } from '../store/cardOrder';
 import { useAppSelector } from '../store/DataProvider';
@@ -17,10 +17,21 @@ export function useCardCounts(): Record<string, number | undefined> {
   return useAppSelector(selectCardCounts);
 }
 
-/** Returns a card from the cache. It is fetched if the cache lacks it, and polled until it is final. */
-export function useCard(cardId: string | null | undefined): { card: LocalCard | undefined; isLoading: boolean } {
+/**
+ * Returns a card from the cache, and polls it until it is final. A card that the cache lacks is fetched, unless it
+ * left the cache while this hook showed it: then it was deleted, merged or unshared.
+ */
+export function useCard(cardId: string | undefined): { card: LocalCard | undefined; isLoading: boolean } {
   const card = useAppSelector((state) => (cardId ? selectCard(state, cardId) : undefined));
-  const requiresPolling = !card || (!isFinalStatus(card.status) && !card.uploadState);
-  const { isLoading } = useCardPolling(cardId && requiresPolling ? cardId : undefined);
+  const [shownCardId, setShownCardId] = useState(card?.id);
+  if (card && card.id !== shownCardId) setShownCardId(card.id);
+  const requiresPolling = card ? !isFinalStatus(card.status) && !card.uploadState : cardId !== shownCardId;
+  const { isLoading } = useCardPolling(requiresPolling ? cardId : undefined);
   return { card, isLoading: !card && isLoading };
+}
+
+/** Returns the earlier card that `card` seems to duplicate, while both are in one book. */
+export function useMergeTarget({ duplicateOfId, bookId }: LocalCard): LocalCard | undefined {
+  const target = useAppSelector((state) => (duplicateOfId ? selectCard(state, duplicateOfId) : undefined));
+  return target?.bookId === bookId ? target : undefined;
 }

@@ -4,7 +4,7 @@ import { deleteTemporaryPhotos } from '../lib/imageStore';
 import type { CardPhotos } from '../lib/photos';
 import { useDataLayer } from '../store/DataProvider';
 import { queueChanges } from '../store/outbox';
-import { queueScan, type ScanOptions } from '../store/scanQueue';
+import { queueScans, type ScanOptions } from '../store/scanQueue';
 import type { Change } from '../store/types';
 
 interface BatchCard {
@@ -38,11 +38,9 @@ export function useScanBatch(options: ScanOptions): ScanBatch {
     cardCount: batchCards.length,
     memoText,
     async addCards(cards) {
-      for (const photos of cards) {
-        const batchCard = { cardId: await queueScan(store, photos, options), memoId: createId() };
-        setBatchCards((previousCards) => [...previousCards, batchCard]);
-        await queueChanges(store, listMemoChanges([batchCard], '', memoText));
-      }
+      const newCards = (await queueScans(store, cards, options)).map((cardId) => ({ cardId, memoId: createId() }));
+      setBatchCards((previousCards) => [...previousCards, ...newCards]);
+      await queueChanges(store, listMemoChanges(newCards, '', memoText));
     },
     async changeMemo(text) {
       setMemoText(text);

@@ -10,8 +10,9 @@ const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_TH
 /** Whether the refresh token is an HttpOnly cookie instead of a value in this store. */
 export const USES_SESSION_COOKIE: boolean = false;
 
+/** Android rejects the read if the Keystore cannot decrypt the entry. That session is lost, and the user signs in again. */
 export async function readTokens(): Promise<Tokens | null> {
-  return JSON.parse((await SecureStore.getItemAsync(STORAGE_KEY, KEYCHAIN_OPTIONS)) ?? 'null');
+  return JSON.parse((await SecureStore.getItemAsync(STORAGE_KEY, KEYCHAIN_OPTIONS).catch(() => null)) ?? 'null');
 }
 
 export function writeTokens({ accessToken, refreshToken }: Tokens): Promise<void> {

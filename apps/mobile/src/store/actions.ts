@@ -1,4 +1,4 @@
-import type { Card, Memo, SyncResponse, User } from '@deckle/shared';
+import type { Card, Memo, ProfileCard, SyncResponse, User } from '@deckle/shared';
 import { createAction } from '@reduxjs/toolkit';
 import type { OutboxEntry, QueuedScan, StatusState, SyncState } from './types';
 
@@ -21,6 +21,7 @@ export const sessionRevoked = createAction('session/revoked');
 
 export const syncReceived = createAction<CursorGuard & SyncResponse>('cache/syncReceived');
 export const cardsReceived = createAction<CursorGuard & { cards: Card[] }>('cache/cardsReceived');
+export const profileCardReceived = createAction<ProfileCard>('cache/profileCardReceived');
 
 export const changesQueued = createAction<OutboxEntry[]>('outbox/queued');
 export const changeAccepted = createAction<{ entry: OutboxEntry } & ChangeResult>('outbox/accepted');
@@ -28,7 +29,7 @@ export const changeRejected = createAction<{ id: string; errorMessage: string }>
 export const changeRetried = createAction<string>('outbox/retried');
 export const changeDiscarded = createAction<string>('outbox/discarded');
 
-export const scanQueued = createAction<QueuedScan>('scans/queued');
+export const scansQueued = createAction<QueuedScan[]>('scans/queued');
 export const scanCardCreated = createAction<Card>('scans/cardCreated');
 export const scanUpdated = createAction<Pick<QueuedScan, 'id'> & Partial<QueuedScan>>('scans/updated');
 export const scanRetried = createAction<string>('scans/retried');

@@ -49,7 +49,7 @@ export function startBackgroundTasks(store: AppStore, signal: AbortSignal): Sche
       const { cards, status } = store.getState();
       if (requiresSync(action)) void sync.trigger();
       if (cards !== previousState.cards) void thumbnails.trigger();
-      if (actions.scanQueued.match(action) || actions.scanRetried.match(action)) void uploads.trigger();
+      if (actions.scansQueued.match(action) || actions.scanRetried.match(action)) void uploads.trigger();
       if (previousState.status.syncError && !status.syncError) triggerAll(true);
     }),
   ];

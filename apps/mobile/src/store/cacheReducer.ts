@@ -2,7 +2,14 @@ import { cardSnapshotSchema, PERSONAL_BOOK_ID, type Card, type SyncedCard, type 
 import type { UnknownAction } from '@reduxjs/toolkit';
 import { replaceEqualDeep } from '@tanstack/react-query';
 import { shallowEqual } from 'react-redux';
-import { cardsReceived, changeAccepted, scanCardCreated, syncReceived, type ChangeResult } from './actions';
+import {
+  cardsReceived,
+  changeAccepted,
+  profileCardReceived,
+  scanCardCreated,
+  syncReceived,
+  type ChangeResult,
+} from './actions';
 import { getBookId, upsertMemo } from './localCards';
 import type { Change, RootState } from './types';
 
@@ -54,13 +61,14 @@ function applySync(state: RootState, { books, changes, hasMore }: SyncResponse):
   return { ...state, cards, sync };
 }
 
-/** Maintains `cards` and `sync`, which hold only what the server has confirmed. */
+/** Maintains `cards`, `sync` and `profile`, which hold only what the server has confirmed. */
 export function cacheReducer(state: RootState, action: UnknownAction): RootState {
   if (syncReceived.match(action) || cardsReceived.match(action)) {
     if (!shallowEqual(action.payload.baseVersions, state.sync.versions)) return state;
     if (syncReceived.match(action)) return applySync(state, action.payload);
     return { ...state, cards: storeCards(state.cards, action.payload.cards) };
   }
+  if (profileCardReceived.match(action)) return { ...state, profile: { card: action.payload } };
   if (scanCardCreated.match(action)) return { ...state, cards: storeCards(state.cards, [action.payload]) };
   if (changeAccepted.match(action)) {
     return { ...state, cards: storeChangeResult(state.cards, action.payload.entry.change, action.payload) };

@@ -26,6 +26,11 @@ export function compareByNewest(first: LocalCard, second: LocalCard): number {
   return first.id < second.id ? 1 : -1;
 }
 
+function needsChecking({ status, fieldStates, duplicateOfId }: LocalCard): boolean {
+  const hasDoubtfulField = Object.values(fieldStates).some(({ verification }) => verification !== 'verified');
+  return hasDoubtfulField || status === 'failed' || duplicateOfId !== null;
+}
+
 function sortByKey(cards: LocalCard[], getKey: (fields: CardFields) => string): LocalCard[] {
   return cards
     .map((card) => ({ card, key: getKey(card.fields) }))
@@ -38,5 +43,8 @@ const getSortCache = memoizeByIdentity((_cards: LocalCard[]): Partial<Record<Car
 /** Sorts `cards`, which must be newest first, by reading where there is one. Cards without the value come last. */
 export function sortCards(cards: LocalCard[], sortOrder: CardSortOrder): LocalCard[] {
   if (sortOrder === 'newest') return cards;
-  return (getSortCache(cards)[sortOrder] ??= sortByKey(cards, SORT_KEY_GETTERS[sortOrder]));
+  return (getSortCache(cards)[sortOrder] ??=
+    sortOrder === 'unchecked'
+      ? [...cards.filter(needsChecking), ...cards.filter((card) => !needsChecking(card))]
+      : sortByKey(cards, SORT_KEY_GETTERS[sortOrder]));
 }

@@ -78,7 +78,7 @@ function listImagePaths(card: CardImages): string[] {
 
 /** Deletes the images that the cache stopped referring to between `previousState` and `state`. Returns their paths. */
 export async function pruneImages(previousState: RootState, state: RootState): Promise<string[]> {
-  // Losing a book or the account also concerns images of no cached card, such as those viewed in the trash.
+  // Losing a book or the account also concerns images of no cached card, such as My Card's portrait.
   const hasLostAccess =
     state.session.user?.id !== previousState.session.user?.id ||
     previousState.sync.books.some((book) => !state.sync.books.some(({ id }) => id === book.id));

@@ -30,9 +30,9 @@ export const outboxReducer = createReducer(INITIAL_STATE, (builder) =>
 
 export const scanQueueReducer = createReducer(INITIAL_STATE, (builder) =>
   builder
-    .addCase(actions.scanQueued, ({ scans, status }, { payload: scan }) => {
+    .addCase(actions.scansQueued, ({ scans, status }, { payload: newScans }) => {
       if (Object.values(scans).every(({ errorMessage }) => errorMessage)) status.uploadedCount = 0;
-      scans[scan.id] = scan;
+      for (const scan of newScans) scans[scan.id] = scan;
     })
     .addCase(actions.scanCardCreated, ({ scans }, { payload: card }) => {
       Object.assign(scans[card.id] ?? {}, { isCardCreated: true, bookId: card.bookId });

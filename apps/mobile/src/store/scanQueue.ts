@@ -2,7 +2,7 @@ import { cardSideSchema } from '@deckle/shared';
 import { createId } from '../lib/ids';
 import { createImageStore } from '../lib/imageStore';
 import type { CardPhotos } from '../lib/photos';
-import { scanDiscarded, scanQueued, scanRetried } from './actions';
+import { scanDiscarded, scanRetried, scansQueued } from './actions';
 import type { AppStore } from './createStore';
 import { getCardBookId } from './localCards';
 import { queueChanges } from './outbox';
@@ -29,27 +29,40 @@ async function storePhotos(photos: CardPhotos): Promise<ScanPhoto[]> {
   return storedPhotos;
 }
 
-/** Copies `photos` to durable storage, queues their upload and returns the card's ID. */
-export async function queueScan(
+/** Stores the photos of every card, or of none if one copy fails. */
+async function storeAllPhotos(cards: CardPhotos[]): Promise<ScanPhoto[][]> {
+  const photosByCard: ScanPhoto[][] = [];
+  try {
+    for (const photos of cards) photosByCard.push(await storePhotos(photos));
+    return photosByCard;
+  } catch (error) {
+    await scanImageStore.delete(photosByCard.flat().map(({ imageKey }) => imageKey));
+    throw error;
+  }
+}
+
+/** Copies the photos of `cards` to durable storage, queues their uploads in one action and returns the card IDs. */
+export async function queueScans(
   store: AppStore,
-  photos: CardPhotos,
-  { bookId, retakeCardId }: ScanOptions,
-): Promise<string> {
-  const cardId = retakeCardId ?? createId();
-  const storedPhotos = await storePhotos(photos);
-  store.dispatch(
-    scanQueued({
-      id: cardId,
-      sequence: getNextSequence(store.getState().scans),
-      createdAt: new Date().toISOString(),
-      bookId: getCardBookId(bookId),
-      photos: storedPhotos,
-      isCardCreated: retakeCardId !== undefined,
-      uploadState: 'queued',
-    }),
-  );
+  cards: CardPhotos[],
+  { bookId, retakeCardId }: ScanOptions = {},
+): Promise<string[]> {
+  const photosByCard = await storeAllPhotos(cards);
+  const firstSequence = getNextSequence(store.getState().scans);
+  const now = Date.now();
+  const scans = photosByCard.map((photos, index): QueuedScan => ({
+    id: retakeCardId ?? createId(),
+    sequence: firstSequence + index,
+    // Distinct times keep the batch in order in the list.
+    createdAt: new Date(now + index).toISOString(),
+    bookId: getCardBookId(bookId),
+    photos,
+    isCardCreated: retakeCardId !== undefined,
+    uploadState: 'queued',
+  }));
+  store.dispatch(scansQueued(scans));
   await store.flush();
-  return cardId;
+  return scans.map(({ id }) => id);
 }
 
 /** Queues a refused scan again. If its card is gone from the server, the photos become a new card. */
@@ -57,14 +70,9 @@ export function retryScan(store: AppStore, scan: QueuedScan): void {
   if (!scan.isCardCreated || store.getState().cards[scan.id]) return void store.dispatch(scanRetried(scan.id));
   const photos = scan.photos.map((photo) => ({ ...photo, isUploaded: false }));
   store.dispatch(
-    scanQueued({
-      ...scan,
-      id: createId(),
-      photos,
-      isCardCreated: false,
-      uploadState: 'queued',
-      errorMessage: undefined,
-    }),
+    scansQueued([
+      { ...scan, id: createId(), photos, isCardCreated: false, uploadState: 'queued', errorMessage: undefined },
+    ]),
   );
   store.dispatch(scanDiscarded(scan.id));
 }

@@ -10,6 +10,7 @@ export const INITIAL_STATE: RootState = {
   scans: {},
   suspendedQueues: {},
   sync: { books: [], versions: {}, hasSynced: false },
+  profile: { card: null },
   status: { syncError: null, uploadedCount: 0 },
 };
 

@@ -6,12 +6,13 @@ import type {
   FieldChanges,
   FieldKey,
   Memo,
+  ProfileCard,
   SharedBook,
   SyncedCard,
   User,
 } from '@deckle/shared';
 
-export type CardSortOrder = 'newest' | 'name' | 'company';
+export type CardSortOrder = 'newest' | 'name' | 'company' | 'unchecked';
 
 /** A write that works offline. */
 export type Change = { cardId: string } & (
@@ -103,6 +104,8 @@ export interface RootState extends Queues {
   session: SessionState;
   cards: Record<string, SyncedCard>;
   sync: SyncState;
+  /** The last known My Card, so that its QR code can be shown offline. */
+  profile: { card: ProfileCard | null };
   /** By user ID, the queues of accounts whose session expired before another account signed in. */
   suspendedQueues: Record<string, Queues>;
   status: StatusState;

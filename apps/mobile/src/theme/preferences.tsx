@@ -7,7 +7,7 @@ const STORAGE_KEY = 'deckle.preferences';
 
 export const APPEARANCE_OPTIONS = ['system', 'light', 'dark'] as const;
 export const LANGUAGE_OPTIONS = ['system', ...LANGUAGES] as const;
-export const SORT_ORDERS = ['newest', 'name', 'company'] as const;
+export const SORT_ORDERS = ['newest', 'name', 'company', 'unchecked'] as const;
 
 const preferencesSchema = z.object({
   appearance: z.enum(APPEARANCE_OPTIONS).catch('system'),

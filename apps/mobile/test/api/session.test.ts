@@ -5,7 +5,7 @@ import { resolveApiUrl } from '../../src/api/apiUrl';
 import { callApi } from '../../src/api/client';
 import { i18n } from '../../src/i18n';
 import { createCardActions } from '../../src/store/cardActions';
-import { queueScan, scanImageStore } from '../../src/store/scanQueue';
+import { queueScans, scanImageStore } from '../../src/store/scanQueue';
 import { selectCards, selectUnsentCount, selectUser } from '../../src/store/selectors';
 import { launchSignedIn, listDeviceFiles, setOnline } from '../support/device';
 import { createPhotoFile } from '../support/native/imageManipulator';
@@ -22,6 +22,16 @@ test('tokens are held in the secure store only', async () => {
     expect([...secureValues.values()].join()).toContain(token);
     expect(await dumpAsyncStorage()).not.toContain(token);
   }
+});
+
+test('tokens that the secure store cannot decrypt lead to Sign-in and keep the outbox', async () => {
+  const { server, user, device } = await launchSignedIn();
+  secureValues.set('tokens', new Error('Could not decrypt the value'));
+  await createCardActions(device.store).createCard({ fields: { fullName: 'Ada Byron' } });
+  await waitFor(() => expect(selectUser(device.getState())).toBeNull());
+
+  await device.signIn(server, user);
+  await waitFor(() => expect(server.database.listCards(user)).toHaveLength(1));
 });
 
 test('concurrent 401 responses share one refresh and are each retried', async () => {
@@ -48,7 +58,7 @@ test('an expired session keeps its queues, hidden from another account, until it
   const { server, user, device } = await launchSignedIn();
   server.endSessions(user);
   await createCardActions(device.store).createCard({ fields: { fullName: 'Ada Byron' } });
-  await queueScan(device.store, { front: createPhotoFile('front') }, {});
+  await queueScans(device.store, [{ front: createPhotoFile('front') }]);
   await waitFor(() => expect(selectUser(device.getState())).toBeNull());
 
   await device.signIn(server, server.database.addUser());
@@ -73,7 +83,7 @@ test('sign-out without a connection clears the device, and revokes the session a
   await device.syncNow();
   await waitFor(() => expect(listDeviceFiles()).toHaveLength(1));
   setOnline(server, false);
-  await queueScan(device.store, { front: createPhotoFile('front') }, {});
+  await queueScans(device.store, [{ front: createPhotoFile('front') }]);
   expect(await scanImageStore.listKeys()).toHaveLength(1);
   expect(await dumpAsyncStorage()).toContain('Ada Byron');
 

@@ -1,4 +1,5 @@
 import { commonErrors, onlineCardEndpoints, profileEndpoints, profileErrors } from '@deckle/shared';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
 import { launchImageLibraryAsync } from 'expo-image-picker';
 import { File } from 'expo-file-system';
@@ -6,6 +7,7 @@ import { shareAsync } from 'expo-sharing';
 import { randomUUID } from 'node:crypto';
 import { Share } from 'react-native';
 import { expectText, fillInputs, pressControl, setSwitch } from '../screens/steps';
+import { setOnline } from '../support/device';
 import { createPhotoFile, describePhoto } from '../support/native/imageManipulator';
 import { renderApp } from '../support/renderApp';
 import { HttpError } from '../support/server';
@@ -38,6 +40,20 @@ test('My Card is offered once after the first sign-in and can be skipped', async
   await expectText(/No cards yet/);
   expect(screen.queryByText('Your card, as a link')).toBeNull();
   expect(listBodies(profileEndpoints.updateProfileCard)).toEqual([{ hasSeenSetup: true }]);
+});
+
+test('the link and its QR code are shown after a start without a connection', async () => {
+  const { server } = await setUpProfile(ISSUED_PROFILE);
+  const { unmount } = await renderApp();
+  await waitFor(async () =>
+    expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).toContain(CARD_URL),
+  );
+  unmount();
+
+  setOnline(server, false);
+  await renderApp('my-card');
+  await expectText(CARD_URL);
+  expect(screen.getByLabelText('QR code of your online card')).toBeOnTheScreen();
 });
 
 test('the form starts from the account, survives a failed save, and leads to the link and its QR code', async () => {

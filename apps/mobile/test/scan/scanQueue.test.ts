@@ -1,7 +1,7 @@
 import { cardEndpoints, cardErrors, commonErrors, createFileTooLargeError, MAX_IMAGE_BYTES } from '@deckle/shared';
 import { File } from 'expo-file-system';
 import { createCardActions } from '../../src/store/cardActions';
-import { discardScan, queueScan, retryScan, scanImageStore } from '../../src/store/scanQueue';
+import { discardScan, queueScans, retryScan, scanImageStore } from '../../src/store/scanQueue';
 import { selectCards, selectScans } from '../../src/store/selectors';
 import { launchDataLayer, launchSignedIn, setOnline } from '../support/device';
 import { createPhotoFile, describePhoto } from '../support/native/imageManipulator';
@@ -11,7 +11,8 @@ const { createCard, uploadImage } = cardEndpoints;
 
 const listUploads = (server) => [...server.database.media.values()].map(describePhoto);
 const listLabels = (server) => listUploads(server).map(({ label }) => label);
-const queuePhoto = (device, label, options = {}) => queueScan(device.store, { front: createPhotoFile(label) }, options);
+const queuePhoto = async (device, label, options = {}) =>
+  (await queueScans(device.store, [{ front: createPhotoFile(label) }], options))[0];
 const advanceTime = (milliseconds = 0) => jest.advanceTimersByTimeAsync(milliseconds);
 
 beforeEach(() => jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] }));
@@ -21,7 +22,7 @@ test('a scan made offline is listed at once, survives a restart and is uploaded 
   const { server, device } = await launchSignedIn();
   setOnline(server, false);
   const photos = { front: createPhotoFile('front'), back: createPhotoFile('back') };
-  const cardId = await queueScan(device.store, photos, {});
+  const [cardId] = await queueScans(device.store, [photos]);
   await createCardActions(device.store).addMemo([cardId], 'Met at the expo');
   await device.stop();
   for (const { uri } of Object.values(photos)) new File(uri).delete();
@@ -38,6 +39,29 @@ test('a scan made offline is listed at once, survives a restart and is uploaded 
   expect([...server.database.cards.keys()]).toEqual([cardId]);
   expect(listLabels(server)).toEqual(['front', 'back']);
   expect(server.database.listMemos(cardId)).toMatchObject([{ text: 'Met at the expo' }]);
+  expect(await scanImageStore.listKeys()).toEqual([]);
+});
+
+test('a stack enters the queue whole and uploads in order', async () => {
+  const { server, device } = await launchSignedIn();
+  const queueLengths = [];
+  device.store.subscribe(() => queueLengths.push(selectScans(device.getState()).length));
+  const labels = ['first', 'second', 'third'];
+  await queueScans(
+    device.store,
+    labels.map((label) => ({ front: createPhotoFile(label) })),
+  );
+  expect(queueLengths.find((length) => length > 0)).toBe(3);
+  await advanceTime(1000);
+  expect(listLabels(server)).toEqual(labels);
+});
+
+test('a stack with a photo that cannot be stored queues nothing, so that a second attempt adds no duplicate', async () => {
+  const { device } = await launchSignedIn();
+  const cards = ['first', 'second'].map((label) => ({ front: createPhotoFile(label) }));
+  new File(cards[1].front.uri).delete();
+  await expect(queueScans(device.store, cards)).rejects.toThrow();
+  expect(selectCards(device.getState())).toEqual([]);
   expect(await scanImageStore.listKeys()).toEqual([]);
 });
 

@@ -1,7 +1,8 @@
 import { cardEndpoints, cardErrors, commonErrors } from '@deckle/shared';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { launchCameraAsync, launchImageLibraryAsync } from 'expo-image-picker';
-import { AppState, Linking } from 'react-native';
+import { AppState, Image, Linking } from 'react-native';
+import { expectText, pressControl } from '../screens/steps';
 import { startServer, storeSession } from '../support/device';
 import { camera } from '../support/native/camera';
 import { createPhotoFile, describePhoto } from '../support/native/imageManipulator';
@@ -110,4 +111,18 @@ test.each([
   server.failNext(cardEndpoints.uploadImage, ...Array(10).fill(fault));
   await press('Take photo', 'Confirm');
   expect((await screen.findAllByText(expectedText))[0]).toBeOnTheScreen();
+});
+
+test('the card of a refused photo gives the reason and can be discarded', async () => {
+  // The ImageLoader mock of jest-expo takes a callback, but React Native expects a promise.
+  jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSuccess) => onSuccess(1600, 1000));
+  const server = await openScan();
+  server.failNext(cardEndpoints.uploadImage, cardErrors.unsupported_image);
+  await press('Take photo', 'Confirm');
+  await pressControl(/Not uploaded/);
+  expect(await screen.findByLabelText('Card actions')).toBeOnTheScreen();
+  expect(screen.queryByText(/The photo is safe/)).toBeNull();
+  await expectText(/not a JPEG/);
+  await pressControl('Discard');
+  await expectText(/No cards yet/);
 });

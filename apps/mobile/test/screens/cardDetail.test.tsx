@@ -1,7 +1,8 @@
-import { cardErrors, memoEndpoints } from '@deckle/shared';
+import { cardEndpoints, cardErrors, memoEndpoints } from '@deckle/shared';
 import { screen, waitFor } from '@testing-library/react-native';
 import { setStringAsync } from 'expo-clipboard';
 import { Linking } from 'react-native';
+import { createId } from '../../src/lib/ids';
 import { renderApp } from '../support/renderApp';
 import { JPEG_SIGNATURE } from '../support/server';
 import { expectText, fillInputs, pressControl, setUpMember } from './steps';
@@ -112,7 +113,7 @@ test('a rejected memo is shown with its text and can be retried', async () => {
 });
 
 test('merging a duplicate opens the merged card with the replaced value in its history', async () => {
-  const { database, user } = await setUpMember();
+  const { server, database, user } = await setUpMember();
   const earlierCard = database.addCard(user, { fullName: 'Priya Raman', title: 'Analyst' });
   const card = database.addCard(
     user,
@@ -120,10 +121,19 @@ test('merging a duplicate opens the merged card with the replaced value in its h
     { duplicateOfId: earlierCard.id },
   );
   await renderApp(`cards/${card.id}`);
+  await expectText('Possible duplicate');
+  const requestCount = server.getRequests(cardEndpoints.getCard).length;
   await pressControl('Merge');
   await expectText(/Job title · Replaced by a newer card/);
   await expectText('Analyst');
   expect([...database.cards.values()]).toMatchObject([{ id: earlierCard.id, fields: { title: 'Director' } }]);
+  expect(server.getRequests(cardEndpoints.getCard)).toHaveLength(requestCount);
+});
+
+test('a card whose duplicate has been deleted has no duplicate badge', async () => {
+  await openCard({ fullName: 'Priya Raman' }, { duplicateOfId: createId() });
+  await expectText('Priya Raman');
+  expect(screen.queryByText('Possible duplicate')).toBeNull();
 });
 
 test('a failed card gives its reason and becomes ready when entered manually', async () => {

@@ -17,7 +17,11 @@ jest.mock('expo-camera', () => jest.requireActual('./native/camera'));
 jest.mock('expo-contacts', () => ({ Contact: {}, ContactField: {}, requestPermissionsAsync: jest.fn() }));
 jest.mock('expo-crypto', () => ({ getRandomValues: jest.requireActual('node:crypto').randomFillSync }));
 jest.mock('expo-image-manipulator', () => jest.requireActual('./native/imageManipulator'));
-jest.mock('expo-image-picker', () => ({ launchCameraAsync: jest.fn(), launchImageLibraryAsync: jest.fn() }));
+jest.mock('expo-image-picker', () => ({
+  ...jest.requireActual('expo-image-picker'),
+  launchCameraAsync: jest.fn(),
+  launchImageLibraryAsync: jest.fn(),
+}));
 jest.mock('expo-secure-store', () => jest.requireActual('./native/secureStore'));
 jest.mock('react-native-reanimated', () => jest.requireActual('react-native-reanimated/mock'));
 jest.mock(

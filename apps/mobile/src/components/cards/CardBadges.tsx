@@ -1,13 +1,14 @@
 import type { TFunction } from 'i18next';
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Row, type BadgeProps } from '..';
+import { useMergeTarget } from '../../hooks/useCards';
 import { getDoubtfulFieldKeys } from '../../lib/cardPresentation';
 import type { LocalCard } from '../../store/types';
 import { spacing } from '../../theme';
 
-function getBadges(card: LocalCard, t: TFunction<'cards', 'badges'>): BadgeProps[] {
+function getBadges(card: LocalCard, isDuplicate: boolean, t: TFunction<'cards', 'badges'>): BadgeProps[] {
   const { status, uploadState } = card;
   if (uploadState === 'tooLarge' || uploadState === 'rejected')
     return [{ label: t(uploadState), tone: 'danger', icon: 'warning-outline' }];
@@ -19,14 +20,14 @@ function getBadges(card: LocalCard, t: TFunction<'cards', 'badges'>): BadgeProps
   if (doubtfulCount > 0) badges.push({ label: t('unverified', { count: doubtfulCount }), tone: 'warning' });
   if (uploadState === 'rateLimited') badges.push({ label: t('rateLimited'), icon: 'hourglass-outline' });
   else if (card.isPending || uploadState) badges.push({ label: t('pending'), icon: 'cloud-upload-outline' });
-  if (card.duplicateOfId) badges.push({ label: t('duplicate'), icon: 'copy-outline' });
+  if (isDuplicate) badges.push({ label: t('duplicate'), icon: 'copy-outline' });
   if (card.linkedUserId) badges.push({ label: t('linked'), tone: 'success', icon: 'link' });
   return badges;
 }
 
-export function CardBadges({ card }: { card: LocalCard }): ReactNode {
+export const CardBadges = memo(function CardBadges({ card }: { card: LocalCard }): ReactNode {
   const { t } = useTranslation('cards', { keyPrefix: 'badges' });
-  const badges = getBadges(card, t);
+  const badges = getBadges(card, useMergeTarget(card) !== undefined, t);
   if (badges.length === 0) return null;
   return (
     <Row gap="xs" isWrapping style={styles.row}>
@@ -35,6 +36,6 @@ export function CardBadges({ card }: { card: LocalCard }): ReactNode {
       ))}
     </Row>
   );
-}
+});
 
 const styles = StyleSheet.create({ row: { marginTop: spacing.xs } });

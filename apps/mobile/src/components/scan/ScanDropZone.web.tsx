@@ -1,7 +1,8 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useQueueScans } from '../../hooks/useScanQueue';
+import { useDataLayer } from '../../store/DataProvider';
+import { queueScans } from '../../store/scanQueue';
 import { createStyles } from '../../theme';
 import { EmptyState, useToast } from '..';
 
@@ -54,7 +55,7 @@ export function ScanDropZone({ bookId }: { bookId?: string }): ReactNode {
   const { t } = useTranslation('scan');
   const styles = useStyles();
   const { showToast, showError } = useToast();
-  const queueScans = useQueueScans();
+  const { store } = useDataLayer();
 
   async function queueFiles(files: File[]): Promise<void> {
     const uris = files
@@ -63,6 +64,7 @@ export function ScanDropZone({ bookId }: { bookId?: string }): ReactNode {
     const skippedCount = files.length - uris.length;
     try {
       await queueScans(
+        store,
         uris.map((uri) => ({ front: { uri, width: 0, height: 0 } })),
         { bookId },
       );

@@ -5,14 +5,14 @@ import { StyleSheet } from 'react-native';
 import { useScanQueue } from '../../hooks/useScanQueue';
 import { useIsOnline } from '../../hooks/useSyncStatus';
 import { spacing } from '../../theme';
-import { Banner, Column, ProgressBar, Text, useToast } from '..';
+import { Column, ProgressBar, Text } from '..';
+import { FailedScanBanner } from './FailedScanBanner';
 
 /** The progress of the scan queue, and the first scan that needs the user's decision. */
 export function ScanQueueBanner(): ReactNode {
-  const { t } = useTranslation(['scan', 'common']);
-  const { showError } = useToast();
+  const { t } = useTranslation('scan');
   const isOnline = useIsOnline();
-  const { waitingCount, uploadedCount, isRateLimited, failedScans, retryScan, discardScan } = useScanQueue();
+  const { waitingCount, uploadedCount, isRateLimited, failedScans } = useScanQueue();
   const [failedScan] = failedScans;
   const total = uploadedCount + waitingCount;
   // The row of a single scan already says that it is in progress.
@@ -36,21 +36,7 @@ export function ScanQueueBanner(): ReactNode {
           )}
         </>
       )}
-      {failedScan && (
-        <Banner
-          tone="danger"
-          title={t(failedScan.uploadState === 'tooLarge' ? 'queue.tooLarge' : 'queue.notUploaded')}
-          message={failedScan.errorMessage ?? ''}
-          actions={[
-            { label: t('common:actions.retry'), onPress: () => retryScan(failedScan) },
-            {
-              label: t('queue.discard'),
-              variant: 'dangerText',
-              onPress: () => void discardScan(failedScan).catch(showError),
-            },
-          ]}
-        />
-      )}
+      {failedScan && <FailedScanBanner scan={failedScan} />}
       {failedScans.length > 1 && (
         <Text variant="small" color="textMuted">
           {t('queue.moreFailures', { count: failedScans.length - 1 })}

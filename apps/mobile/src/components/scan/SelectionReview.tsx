@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, Image, View } from 'react-native';
+import { FlatList, Image, StyleSheet, View } from 'react-native';
 import type { Photo } from '../../lib/photos';
 import { createStyles, useIsDesktop } from '../../theme';
 import { Button } from '../Button';
+import { Icon } from '../Icon';
 import { ScanLayout } from './ScanLayout';
 
 interface SelectionReviewProps {
@@ -43,13 +44,17 @@ export function SelectionReview({ photos, options, isSaving, onBack, onConfirm }
         contentContainerStyle={styles.cell}
         renderItem={({ item, index }) => (
           <View style={[styles.cell, { width: `${100 / columnCount}%` }]}>
-            <Image
-              accessible
-              aria-label={t('photoNumber', { number: index + 1 })}
-              source={{ uri: item.uri }}
-              resizeMode="contain"
-              style={styles.photo}
-            />
+            <View style={styles.photo}>
+              {/* Stays visible if the browser cannot decode the photo, as most cannot HEIC. */}
+              <Icon name="image-outline" size={32} color="onAppBarMuted" />
+              <Image
+                accessible
+                aria-label={t('photoNumber', { number: index + 1 })}
+                source={{ uri: item.uri }}
+                resizeMode="contain"
+                style={StyleSheet.absoluteFill}
+              />
+            </View>
           </View>
         )}
       />
@@ -59,5 +64,12 @@ export function SelectionReview({ photos, options, isSaving, onBack, onConfirm }
 
 const useStyles = createStyles(({ colors, spacing, radius }) => ({
   cell: { padding: spacing.xs },
-  photo: { width: '100%', aspectRatio: 4 / 3, borderRadius: radius.sm, backgroundColor: colors.appBar },
+  photo: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    aspectRatio: 4 / 3,
+    borderRadius: radius.sm,
+    backgroundColor: colors.appBar,
+  },
 }));

@@ -27,7 +27,14 @@ export const cards = defineMessages({
       searchAll: 'Search all books',
       otherMatches: 'In memos, e-mail addresses and phone numbers',
     },
-    sort: { title: 'Sort by', newest: 'Newest', name: 'Name', company: 'Company', button: 'Sort by: {{order}}' },
+    sort: {
+      title: 'Sort by',
+      newest: 'Newest',
+      name: 'Name',
+      company: 'Company',
+      unchecked: 'To check first',
+      button: 'Sort by: {{order}}',
+    },
     badges: {
       digitising: 'Digitising…',
       review: 'Being checked',
@@ -144,7 +151,14 @@ export const cards = defineMessages({
       searchAll: 'すべての名刺帳を検索',
       otherMatches: 'メモ・メールアドレス・電話番号に一致',
     },
-    sort: { title: '並べ替え', newest: '新しい順', name: '氏名順', company: '会社名順', button: '並べ替え：{{order}}' },
+    sort: {
+      title: '並べ替え',
+      newest: '新しい順',
+      name: '氏名順',
+      company: '会社名順',
+      unchecked: '要確認を優先',
+      button: '並べ替え：{{order}}',
+    },
     badges: {
       digitising: 'データ化中…',
       review: '確認中',

@@ -30,11 +30,11 @@ import { useIsDesktop } from '../../theme';
 const IDENTITY_FIELD_KEYS: FieldKey[] = ['fullName', 'nameReading', 'company', 'companyReading', 'department', 'title'];
 
 export function CardDetailScreen({ route }: ScreenProps<'CardDetail'>): ReactNode {
-  const { card, isLoading } = useCard(route.params.cardId);
   const isFocused = useIsFocused();
-  const isDesktop = useIsDesktop();
-  // Each click in the desktop list pushes a screen for the browser's Back button. The covered ones render nothing.
-  if (isDesktop && !isFocused) return null;
+  // Each click in the desktop list pushes a screen for the browser's Back button. Covered ones neither render nor poll.
+  const isHidden = useIsDesktop() && !isFocused;
+  const { card, isLoading } = useCard(isHidden ? undefined : route.params.cardId);
+  if (isHidden) return null;
   return card ? (
     <CardDetail key={card.id} card={card} isFocused={isFocused} />
   ) : (

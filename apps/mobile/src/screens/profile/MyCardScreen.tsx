@@ -11,13 +11,16 @@ import { MyCardIntroduction } from '../../components/profile/MyCardIntroduction'
 import { OnlineCardLink } from '../../components/profile/OnlineCardLink';
 import { SharingSection } from '../../components/profile/SharingSection';
 import { useMediaUri } from '../../hooks/useMediaUri';
+import { useAppSelector } from '../../store/DataProvider';
 import { sizes, useIsDesktop } from '../../theme';
 
 export function MyCardScreen(): ReactElement {
   const { t } = useTranslation('profile');
   const { navigate } = useNavigation();
   const isDesktop = useIsDesktop();
-  const query = useProfileCard();
+  const { data, error, isPaused, refetch } = useProfileCard();
+  const cachedProfile = useAppSelector(({ profile }) => profile.card ?? undefined);
+  const query = { data: data ?? cachedProfile, error, isPaused, refetch };
   const actions: IconButtonProps[] = [
     { icon: 'camera-outline', label: t('setup.scan'), onPress: () => navigate('ScanMyCard') },
     { icon: 'create-outline', label: t('form.title'), onPress: () => navigate('EditMyCard') },

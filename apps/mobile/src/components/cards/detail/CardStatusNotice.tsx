@@ -3,7 +3,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Banner, useToast, type ButtonProps } from '../..';
 import { useRetryCard } from '../../../api/cards';
+import { useAppSelector } from '../../../store/DataProvider';
 import type { LocalCard } from '../../../store/types';
+import { FailedScanBanner } from '../../scan/FailedScanBanner';
 
 /** Explains a card that is still being read or that could not be read. */
 export function CardStatusNotice({ card }: { card: LocalCard }): ReactNode {
@@ -12,7 +14,10 @@ export function CardStatusNotice({ card }: { card: LocalCard }): ReactNode {
   const { showError } = useToast();
   const retryCard = useRetryCard();
   const cardId = card.id;
+  const scan = useAppSelector(({ scans }) => scans[cardId]);
 
+  if (scan?.errorMessage)
+    return <FailedScanBanner scan={scan} onDiscard={() => navigate('Tabs', { screen: 'Cards' }, { pop: true })} />;
   if (card.status === 'processing')
     return <Banner icon="scan-outline" message={t(card.uploadState ? 'status.queued' : 'status.processing')} />;
   if (card.status !== 'failed') return null;

@@ -5,7 +5,7 @@ import { Banner, useToast } from '../..';
 import { useMergeCard } from '../../../api/cards';
 import { useCanManageCard } from '../../../hooks/useBooks';
 import { useCardActions } from '../../../hooks/useCardActions';
-import { useCard } from '../../../hooks/useCards';
+import { useMergeTarget } from '../../../hooks/useCards';
 import { formatDate } from '../../../i18n';
 import { getCardTitle } from '../../../lib/cardPresentation';
 import type { LocalCard } from '../../../store/types';
@@ -17,8 +17,8 @@ export function MergeOffer({ card }: { card: LocalCard }): ReactNode {
   const { declineMerge } = useCardActions();
   const canManageCard = useCanManageCard();
   const mergeCard = useMergeCard();
-  const { card: target } = useCard(card.duplicateOfId);
-  if (!target || target.bookId !== card.bookId || !canManageCard(card)) return null;
+  const target = useMergeTarget(card);
+  if (!target || !canManageCard(card)) return null;
 
   const mergeCards = async (): Promise<void> => {
     await mergeCard.mutateAsync({ cardId: card.id, targetId: target.id });
