@@ -117,6 +117,17 @@ test('does not take a postal code without 〒 for a phone number', () => {
   assert.equal(values.address, '113-8656\n東京都文京区本郷7-3-1');
 });
 
+test('reads an office named after a profession, and an address that ends in a lot number', () => {
+  const values = readCard([{ text: '斉藤税理士事務所', size: 34 }, '', '税理士', NAME, '', '奈良県奈良市登大路町三一']);
+
+  assert.deepEqual(values, {
+    fullName: NAME.text,
+    company: '斉藤税理士事務所',
+    title: '税理士',
+    address: '奈良県奈良市登大路町三一',
+  });
+});
+
 test('assigns every field of a Chinese card', () => {
   const assignment = assignCard([
     { text: '上海华东机电设备有限公司', size: 34 },

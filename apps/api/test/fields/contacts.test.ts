@@ -43,6 +43,12 @@ const CASES: [description: string, lines: string[], expected: CardFields][] = [
     { address: 'Avda.de la Paz, 13, 29018 Málaga' },
   ],
   ['a space misread inside a labelled e-mail address', ['E-mail jane1 26@wexley.com'], { email: 'jane126@wexley.com' }],
+  ['no mobile number in a pager number', ['Office: 585-555-0170', 'Pager: 585-555-0188'], { phone: '585-555-0170' }],
+  [
+    'no phone number in a romanised Japanese address',
+    ['4-8-2 Chuo, Nishi-ku, Yokohama 220-0051, Japan'],
+    { address: '4-8-2 Chuo, Nishi-ku, Yokohama 220-0051, Japan' },
+  ],
   ['a shared phone and fax line', ['Tel/Fax: 020 7946 0018'], { phone: '020 7946 0018', fax: '020 7946 0018' }],
   ['a qualified fax label', ['Office Fax: 020 7946 0018'], { fax: '020 7946 0018' }],
   ['a misread fax label', ['EAX 020 7946 0018'], { fax: '020 7946 0018' }],

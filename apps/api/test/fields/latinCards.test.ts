@@ -108,6 +108,13 @@ test('splits a name from the title on its line', () => {
   assert.deepEqual(values, { fullName: 'Joe Marchetti', company: "Joe's Plumbing & Heating", title: 'Owner' });
 });
 
+test('continues a title after a comma at the end of its line', () => {
+  assert.deepEqual(readCard([NAME, 'Director of Business Development,', 'Americas']), {
+    fullName: NAME.text,
+    title: 'Director of Business Development Americas',
+  });
+});
+
 test('recognises a title outside the vocabulary by its ending and position', () => {
   assert.equal(
     readCard([NAME, 'Harpsichord Restorer', '', 'Wexley Ltd', 'jane@wexley.com']).title,

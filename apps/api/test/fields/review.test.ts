@@ -17,6 +17,25 @@ test('sends a number with a doubtful digit to review', () => {
   assert.deepEqual(assignCard([...HEADER, createDoubtfulLine('Tel 020 7946 0018', 16, '3')]).reviewFields, ['phone']);
 });
 
+test('sends a number that lacks a digit and a name that lacks its given name to review', () => {
+  const { reviewFields } = assignCard([
+    '株式会社サンプル',
+    '',
+    '部長',
+    { text: '渡辺', size: 54 },
+    '',
+    'TEL 03-5550-112',
+  ]);
+
+  assert.ok(reviewFields.includes('phone') && reviewFields.includes('fullName'));
+});
+
+test('keeps a connective that the domain omits', () => {
+  const layout = [createDoubtfulLine('Peña y Muñoz Abogados', 5, '', 34), '', 'info@penamunoz.es'];
+
+  assert.equal(readCard(layout).company, 'Peña y Muñoz Abogados');
+});
+
 test('ignores doubt about a label', () => {
   assert.deepEqual(assignCard([...HEADER, createDoubtfulLine('Tel: 020 7946 0018', 3, '.')]).reviewFields, []);
 });
@@ -100,6 +119,14 @@ test('sends an unreadable script to review and stores none of it', () => {
     ],
   );
   assert.ok(assignment.reviewFields.includes('fullName') && assignment.reviewFields.includes('company'));
+});
+
+test('assigns nothing on a receipt, but takes a lone logo for a company', () => {
+  const lines = ['MILK 2.49', 'BREAD 3.10', 'TAX', 'TOTAL', 'THANK YOU'];
+  const { fields, reviewFields, unassigned } = assignCard(lines);
+
+  assert.deepEqual([fields, reviewFields, unassigned.map(({ text }) => text)], [{}, [], lines]);
+  assert.deepEqual(readCard([{ text: 'WEXLEY', size: 60 }, 'Rooms that feel like you']), { company: 'WEXLEY' });
 });
 
 test('returns nothing for a side without text', () => {

@@ -15,6 +15,7 @@ const QR_CONFIDENCE = 0.999;
 /** A printed value at least this similar to a QR code's is taken to be a reading of the same text. */
 const MIN_QR_SIMILARITY = 0.75;
 const CONFLICT_CONFIDENCE = 0.5;
+const MIN_CLEAR_SCORE = 1.5;
 
 /** The Latin name on the back of a card with a CJK name is that name's reading. */
 function addReadingFromTranslation(drafts: FieldDrafts, { fullName }: Fields): FieldDrafts {
@@ -68,13 +69,20 @@ function mergeQrFields(fields: Fields, qrFields: CardFields): void {
   }
 }
 
+/** A memo or a sign has text but nothing that marks a card. A card with only a logo has next to no other text. */
+function hasCardEvidence({ drafts, leftovers, locale }: SideDraft): boolean {
+  const hasClearField = Object.values(drafts).some(({ score = Infinity }) => score >= MIN_CLEAR_SCORE);
+  return hasClearField || locale.language === 'other' || leftovers.length <= 1;
+}
+
 /** Assigns the recognised text of a card to fields. A later side fills gaps and overwrites nothing. */
 export function assignFields(sides: RecognizedSide[]): FieldAssignment {
   const fields: Fields = {};
-  const results = sides.map((side) => {
-    const draft = draftSide(side);
-    return { side: side.side, draft, leftovers: fillFields(fields, side, draft) };
-  });
+  const draftedSides = sides.map((side) => ({ side, draft: draftSide(side) }));
+  const isCard = draftedSides.some(({ draft }) => hasCardEvidence(draft));
+  const results = draftedSides
+    .map(({ side, draft }) => ({ side, draft: isCard ? draft : { ...draft, drafts: {}, suspects: [] } }))
+    .map(({ side, draft }) => ({ side: side.side, draft, leftovers: fillFields(fields, side, draft) }));
   for (const qrText of sides.flatMap(({ qrTexts }) => qrTexts)) mergeQrFields(fields, readQrFields(qrText));
 
   const emptyFieldKeys = new Set<FieldKey>(PRIMARY_FIELD_KEYS.filter((fieldKey) => !fields[fieldKey]));

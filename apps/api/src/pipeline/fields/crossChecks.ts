@@ -116,7 +116,10 @@ function compareCompanyWithDomain(company: string, address: string): Agreement {
   const prefixes = listPrefixes(getSimplifiedWords(company));
   const letters = getSimplifiedWords(getDomainWithoutSuffix(address) ?? '').join('');
   const abbreviation = prefixes.at(-1)?.slice(0, Math.max(letters.length, prefixes[0]?.length ?? 0)) ?? '';
-  return compareSpellings([...prefixes, abbreviation], letters);
+  const withoutConnectives = listPrefixes(
+    getSimplifiedWords(company.replace(/ (?:and|of|the|und|et|y|e|d[aeo]) /gi, ' ')),
+  );
+  return compareSpellings([...prefixes, ...withoutConnectives, abbreviation], letters);
 }
 
 function compareDomains(email: string, website: string): Agreement {

@@ -34,10 +34,18 @@ export function formatValue(fieldKey: FieldKey, text: string): string {
   return normalizeFieldValue(fieldKey, FORMATTERS[fieldKey]?.(spacedText) ?? spacedText);
 }
 
-/** Stricter than `isValidFieldValue`: a number must be in a numbering plan, and a domain under a public suffix. */
+/** Specimen and newly allocated numbers are invalid too, so only one that a digit more or less makes valid fails. */
+function hasPlausibleLength(number: string, country: CardLocale['country']): boolean {
+  const parsed = parsePhoneNumberFromString(number, country);
+  if (!parsed || parsed.isValid()) return true;
+  const neighbors = [`${number}0`, number.slice(0, -1)];
+  return parsed.isPossible() && !neighbors.some((neighbor) => parsePhoneNumberFromString(neighbor, country)?.isValid());
+}
+
+/** Stricter than `isValidFieldValue`: a number must have a plausible length, and a domain a public suffix. */
 export function isWellFormed(fieldKey: FieldKey, value: string, { country }: CardLocale): boolean {
   if (!isValidFieldValue(fieldKey, value)) return false;
-  if (isPhoneField(fieldKey)) return parsePhoneNumberFromString(value, country)?.isPossible() ?? true;
+  if (isPhoneField(fieldKey)) return hasPlausibleLength(value, country);
   if (fieldKey !== 'email' && fieldKey !== 'website') return true;
   const { isIcann, publicSuffix } = parseHostname(value);
   return /^[\w.+@:/~%?=&#-]+$/.test(value) && (isIcann === true || publicSuffix === 'example');

@@ -91,6 +91,8 @@ function listImpliedFields(
 export function findMissedFields(segments: Segment[], drafts: FieldDrafts, context: SideContext): Suspect[] {
   const isBesideName = (extent: Extent): boolean =>
     drafts.fullName !== undefined && getDistance(extent, getExtent(drafts.fullName.segment)) < 2;
+  const isInOtherScript = ({ text }: Leftover): boolean =>
+    context.language === 'other' && text.includes(UNREADABLE_CHARACTER);
   const tests: [FieldKey, (leftover: Leftover) => boolean][] = [
     ['email', isEmailLike],
     ['website', isUrlLike],
@@ -98,7 +100,9 @@ export function findMissedFields(segments: Segment[], drafts: FieldDrafts, conte
     ['phone', (leftover) => isNumberLike(leftover, 'phone')],
     ['fullName', (leftover) => isPersonLike(leftover, drafts, context)],
     ['company', (leftover) => isProminent(leftover, context)],
-    ['title', ({ isIllegible, extent }) => isIllegible && isBesideName(extent)],
+    ['address', (leftover) => isInOtherScript(leftover) && /\d/.test(leftover.text)],
+    ['title', (leftover) => isInOtherScript(leftover) || (leftover.isIllegible && isBesideName(leftover.extent))],
+    ['department', isInOtherScript],
     ['address', isAddressLike],
   ];
   const leftovers = segments

@@ -16,6 +16,9 @@ import {
 } from './text/segments';
 import { getCoverage, tagText } from './vocabulary/terms';
 
+/** Text with this share of probably misread characters is noise. */
+const MIN_NOISE_SHARE = 0.4;
+
 function isLabelAbove(piece: Segment, texts: AssignedText[]): boolean {
   return (
     getCoverage(tagText(piece.text), ...FIELD_LABELS) === 1 &&
@@ -47,15 +50,16 @@ function matchSuspects(pieces: Segment[], suspects: Suspect[]): Map<Segment, Fie
 
 /**
  * Returns one entry per OCR line of each leftover. A lone character, which is a monogram or an ornament, and illegible
- * text are listed only as suspects. The `text` of a line in an unreadable script is empty.
+ * text are listed only as suspects. The `text` of an illegible line is empty.
  */
 export function listUnassignedText(leftovers: Segment[], suspects: Suspect[], side: CardSide): UnassignedText[] {
   const pieces = leftovers.flatMap(splitByLine);
   const suspectedFieldKeys = matchSuspects(pieces, suspects);
   return pieces.flatMap((piece) => {
-    const text = piece.text.replaceAll(UNREADABLE_CHARACTER, '').replace(/\s+/g, ' ').trim();
+    const isIllegible = measureIllegibility(piece) >= MIN_NOISE_SHARE;
+    const text = isIllegible ? '' : piece.text.replaceAll(UNREADABLE_CHARACTER, '').replace(/\s+/g, ' ').trim();
     const suspectedFieldKey = suspectedFieldKeys.get(piece);
-    const isNoise = countMatches(text, /[\p{L}\p{N}]/gu) < 2 || measureIllegibility(piece) > 0.5;
+    const isNoise = countMatches(text, /[\p{L}\p{N}]/gu) < 2;
     if (isNoise && !suspectedFieldKey) return [];
     return getSpans(piece, side).map((span) => ({ text, span, ...(suspectedFieldKey && { suspectedFieldKey }) }));
   });

@@ -19,7 +19,7 @@ export type Evidence = Record<'reading' | 'assignment', Record<string, number>>;
 
 type Measures = Record<string, (field: FieldInContext) => number | boolean>;
 
-/** However sure the OCR engine is of two fields that nearly agree, one of them is probably misread. */
+/** However sure the OCR engine is, a value that its format or another field contradicts may well be misread. */
 const MAX_CONTRADICTED_PROBABILITY = 0.5;
 
 const KNOWN_WORDS: TermCategory[] = [
@@ -52,6 +52,10 @@ function hasAgreement({ fieldKey, draft, side }: FieldInContext, agreement: Agre
     const other = side.drafts[check.otherFieldKey];
     return check.fieldKey === fieldKey && other && check.compare(draft.value, other.value) === agreement;
   });
+}
+
+function isMalformed({ fieldKey, draft, side }: FieldInContext): boolean {
+  return !isWellFormed(fieldKey, draft.value, side.locale);
 }
 
 function hasNeighboringLeftover({ draft, side }: FieldInContext): boolean {
@@ -93,7 +97,10 @@ const READING_MEASURES: Measures = {
   ...FIELD_MEASURES,
   readingProbability: (field) =>
     toScaledLogOdds(
-      Math.min(field.draft.readingProbability, hasAgreement(field, 'similar') ? MAX_CONTRADICTED_PROBABILITY : 1),
+      Math.min(
+        field.draft.readingProbability,
+        hasAgreement(field, 'similar') || isMalformed(field) ? MAX_CONTRADICTED_PROBABILITY : 1,
+      ),
     ),
   confirmed: (field) => hasAgreement(field, 'same'),
   contradicted: (field) => hasAgreement(field, 'similar'),
@@ -114,12 +121,15 @@ const READING_MEASURES: Measures = {
   cjk: ({ draft }) => hasCjk(draft.value),
   vertical: ({ draft }) => getExtent(draft.segment).isVertical,
   knownWords: ({ draft }) => getCoverage(tagText(draft.value), ...KNOWN_WORDS) === 1,
-  malformed: ({ fieldKey, draft, side }) => !isWellFormed(fieldKey, draft.value, side.locale),
+  malformed: isMalformed,
 };
 
 const ASSIGNMENT_MEASURES: Measures = {
   ...FIELD_MEASURES,
   searchProbability: ({ draft }) => toScaledLogOdds(draft.assignmentProbability),
+  partialName: ({ fieldKey, draft }) =>
+    fieldKey === 'fullName' &&
+    (getCoverage(tagText(draft.value), 'japaneseFamilyNames') === 1 || tagText(draft.value).tokens.length < 2),
   weakEvidence: ({ draft: { score = Infinity } }) => clampValue(1 - score / 3, 0, 1.5),
   neighboringLeftover: hasNeighboringLeftover,
   touchingLeftover: hasTouchingLeftover,

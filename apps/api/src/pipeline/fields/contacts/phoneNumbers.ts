@@ -41,8 +41,9 @@ function normalizeDigits(text: string): string {
     )
     .replace(/(?<=\+)[lI](?=[ (.-]*\d)/g, '1')
     .replace(/[\p{Pd}−]|(?<=\d)[ー一・·•](?=\d)/gu, '-')
-    .replace(/(?<!\p{Script=Latin})(?:\d|[Oo○lISB](?=\d))[\dOo○lISsB().-]{5,}(?!\p{Script=Latin})/gu, (run) =>
-      countDigits(run) < 4 ? run : run.replace(/\D/g, (letter) => DIGIT_LOOKALIKES[letter] ?? letter),
+    .replace(
+      /(?<!\p{Script=Latin})(?:\d|[Oo○lISB](?=\d)|(?<=\d\)? )[OolISs])[\dOo○lISsB().-]{5,}(?!\p{Script=Latin})/gu,
+      (run) => (countDigits(run) < 4 ? run : run.replace(/\D/g, (letter) => DIGIT_LOOKALIKES[letter] ?? letter)),
     );
 }
 
@@ -79,7 +80,7 @@ function isPlausibleWithoutLabel(number: string, textBefore: string, textAfter: 
   const isIdentifier =
     hasTerm(columnBefore, 'noticeWords', 'socialNetworks') || /(?:[A-Z]{2}|[#第〒] ?)$/.test(textBefore);
   const isInsideText = /\p{L}{2}\W*$/u.test(columnBefore.text) || /^ ?\p{L}{2}|^\/\d{4}-\d\d\b/u.test(textAfter);
-  const hasPhoneShape = digitCount >= 10 || /\d{3}[-.]\d{4}$/.test(number);
+  const hasPhoneShape = digitCount >= 10 || /\d{4}[-.]\d{4}$/.test(number);
   return !isPostalCode && !isIdentifier && (hasPhoneShape || !isInsideText);
 }
 

@@ -26,13 +26,15 @@ const CJK_BLOCK_NUMBER = new RegExp(
   'u',
 );
 
+const CJK_LOT_NUMBER = new RegExp(`\\p{L}[市区郡]\\p{L}{2,}${NUMERAL}$`, 'mu');
+
 export function hasPostalCode({ text }: TaggedText): boolean {
   return text.includes('〒') || countMatches(text, POSTAL_CODE) > 0;
 }
 
 /** Whether the text has a street with a house number, or a CJK block number. */
 export function hasStreet(tagged: TaggedText): boolean {
-  if (hasCjk(tagged.text)) return CJK_BLOCK_NUMBER.test(tagged.text);
+  if (hasCjk(tagged.text)) return CJK_BLOCK_NUMBER.test(tagged.text) || CJK_LOT_NUMBER.test(tagged.text);
   return /\d|\bs\/n\b/i.test(tagged.text) && hasTerm(tagged, 'streetWords');
 }
 

@@ -12,7 +12,9 @@ import { TEXT_FIELD_KEYS, type SideContext } from './features';
 import { FIELD_MODELS, getMarginals, scoreCandidate, searchHypotheses } from './jointSearch';
 
 /** An empty field is reported as possibly missed when the other hypotheses give it at least this probability. */
-const MIN_SUSPECT_PROBABILITY = 0.12;
+const MIN_SUSPECT_PROBABILITY = 0.04;
+/** A card without a person is mostly advertising copy, any line of which could pass for a field. */
+const MIN_SUSPECT_PROBABILITY_WITHOUT_NAME = 0.3;
 
 export function createSideContext(rows: Segment[], { email, website }: AssignedTexts, locale: CardLocale): SideContext {
   const [mailbox, emailDomain] = formatValue('email', email?.segment.text ?? '').split('@');
@@ -30,7 +32,8 @@ export function createSideContext(rows: Segment[], { email, website }: AssignedT
         .filter(hasCjk)
         .join('\n'),
     ),
-    medianTextSize: Math.max(1, getMedian(textSizes)),
+    // The only text on a side is a headline.
+    medianTextSize: Math.max(1, getMedian(textSizes) / (textSizes.length === 1 ? 2 : 1)),
     maxTextSize: Math.max(1, ...textSizes),
   };
 }
@@ -45,10 +48,9 @@ export function assignTextFields(rows: Segment[], context: SideContext): { texts
   const hypotheses = searchHypotheses(listCandidates(rows), context);
   const texts: AssignedTexts = {};
   const suspects: Suspect[] = [];
-  // A card without a person is mostly advertising copy, any line of which could pass for a field.
   const minSuspectProbability = hypotheses[0]?.selection.fullName
     ? MIN_SUSPECT_PROBABILITY
-    : 3 * MIN_SUSPECT_PROBABILITY;
+    : MIN_SUSPECT_PROBABILITY_WITHOUT_NAME;
   for (const fieldKey of TEXT_FIELD_KEYS) {
     const chosen = hypotheses[0]?.selection[fieldKey];
     const marginals = getMarginals(hypotheses, fieldKey);

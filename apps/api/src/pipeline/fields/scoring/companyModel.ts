@@ -126,7 +126,13 @@ export const COMPANY_MODEL: FieldModel = {
       (candidate) =>
         /(?:^|[\t\n])\p{Script=Latin}{1,2}[\t\n]/u.test(candidate.text + (hasLegalForm(candidate) ? '' : '\n')),
     ],
-    titleWord: [-4, (candidate) => hasTerm(candidate, 'titles')],
+    titleWord: [
+      -4,
+      (candidate) =>
+        hasTerm(candidate, 'titles') &&
+        !(candidate.isCjk && candidate.phrases.length === 1 && endsWithTerm(candidate, 'businessWords')),
+    ],
+    cjkShopSuffix: [1.5, ({ text }) => /..[店屋堂亭庵社館馆庄坊行]$/u.test(text)],
     departmentWord: [
       -4,
       (candidate) => hasTerm(candidate, 'departmentUnits') || endsWithTerm(candidate, 'departmentSuffixes'),

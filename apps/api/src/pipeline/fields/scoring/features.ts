@@ -93,10 +93,16 @@ export function measureSizeChange(candidate: Candidate): number {
   );
 }
 
+export function isFollowedByComma({ segment }: Phrase): boolean {
+  const last = segment.characters.at(-1);
+  return last?.line.characters[last.characterIndex + 1]?.text === ',';
+}
+
 /** Whether a line break falls inside a phrase, as in "Head of / Sales" and "Senior / Engineer". */
 function isWrapped(first: Phrase, second: Phrase): boolean {
   return (
     first.text.endsWith('-') ||
+    (hasTerm(first, 'titles') && isFollowedByComma(first)) ||
     endsWithTerm(first, 'connectives') ||
     startsWithTerm(second, 'connectives') ||
     getCoverage(first, 'titleModifiers') === 1

@@ -1,5 +1,5 @@
 import { matchDomainName } from '../crossChecks';
-import { getSizeRatio } from '../text/geometry';
+import { getSizeRatio, isNextLine } from '../text/geometry';
 import {
   endsWithTerm,
   findTerms,
@@ -15,6 +15,7 @@ import { hasLegalForm } from './companyModel';
 import {
   countLineBreaks,
   countSeparators,
+  isFollowedByComma,
   measureProminence,
   measureProximity,
   measureSizeChange,
@@ -26,7 +27,7 @@ import { isListItem, isNotice, measureProse } from './textCues';
 
 /** Endings of words for people who do something. They stand in for titles that the vocabulary lacks. */
 const AGENT_NOUN =
-  /\p{L}{3}(?:er|or|ist|ian|ant|eur|euse|rice|iste|ista|ora|eir[oa]|erin|are|tore)(?!\p{L})|[ァ-ヶ]{3}(?:ー|スト)$|[長士師員家役官者长师员]$/iu;
+  /\p{L}{3}(?:er|or|ist|ian|ant|eur|euse|rice|iste|ista|ora|eir[oa]|erin|are|tore)(?!\p{L})|[ァ-ヶ]{3}(?:ー|スト)$|[長士師員家役官者长师员理监]$/iu;
 
 function hasUnknownAgentNoun(candidate: Candidate): boolean {
   const offset = candidate.text.search(AGENT_NOUN);
@@ -45,9 +46,7 @@ function isUnitName(tagged: TaggedText): boolean {
 /** "Director, Product Marketing" is one title, whereas "Engineer, Research Division" is a title and a department. */
 function isRankWithScope(candidate: Candidate): boolean {
   const [rank = '', scope] = candidate.text.split(', ');
-  return (
-    scope !== undefined && !scope.includes('\n') && !hasUnit(candidate) && getCoverage(tagText(rank), 'ranks') === 1
-  );
+  return scope !== undefined && !hasUnit(candidate) && getCoverage(tagText(rank), 'ranks') === 1;
 }
 
 const OTHER_FIELD_FEATURES: Features<SideContext> = {
@@ -149,6 +148,14 @@ export const DEPARTMENT_MODEL: FieldModel = {
     unitOnEachLine: [5, (candidate) => candidate.phrases.every(isUnitName) && countLineBreaks(candidate)],
   },
   relations: {
+    continuesTitle: [
+      -4,
+      (candidate, { title }) =>
+        title !== undefined &&
+        title.phrases.some((phrase) => phrase.text.includes(',') || isFollowedByComma(phrase)) &&
+        !hasUnit(candidate) &&
+        isNextLine(title.extent, candidate.extent),
+    ],
     styledAsTitle: [
       1.5,
       (candidate, { title }) =>
