@@ -131,15 +131,17 @@ export async function listSimilarCards(store: Store, card: StoredCard): Promise<
 
 export type CardIdFilter = { bookId: string; ownerId?: string } | { deletedBefore: Date };
 
-/** Includes cards in the trash. */
-export async function lockCardIds(store: Store, filter: CardIdFilter, limit: number): Promise<string[]> {
-  const rows = await store.db
+/**
+ * Includes cards in the trash. Call it once per transaction and filter: a second call scans every index entry that the
+ * transaction has removed since, so a loop of limited calls takes quadratic time.
+ */
+export async function lockCardIds(store: Store, filter: CardIdFilter, limit?: number): Promise<string[]> {
+  const query = store.db
     .selectFrom('cards')
     .select('id')
     .where((where) => ('deletedBefore' in filter ? where('deletedAt', '<=', filter.deletedBefore) : where.and(filter)))
-    .limit(limit)
-    .forUpdate()
-    .execute();
+    .forUpdate();
+  const rows = await (limit === undefined ? query : query.limit(limit)).execute();
   return rows.map((row) => row.id);
 }
 
@@ -152,16 +154,15 @@ export async function moveCardRowsToPersonalBook(store: Store, cardIds: string[]
 }
 
 /** Locks the cards that `userId` added or wrote a memo on. */
-export async function lockContributedCards(store: Store, userId: string): Promise<StoredCard[]> {
-  const rows = await store.db
+export async function lockContributedCardIds(store: Store, userId: string): Promise<string[]> {
+  const contributions = await store.db
     .selectFrom('cards')
     .select('id')
     .where('ownerId', '=', userId)
     .union(store.db.selectFrom('memos').select('cardId as id').where('authorId', '=', userId))
     .execute();
-  return findCards(
-    store,
-    rows.map((row) => row.id),
-    { forUpdate: true },
-  );
+  const cardIds = contributions.map(({ id }) => id);
+  if (cardIds.length > 0)
+    await store.db.selectFrom('cards').select('id').where('id', 'in', cardIds).forUpdate().execute();
+  return cardIds;
 }

@@ -1,6 +1,7 @@
 import assert from 'node:assert/strict';
 import { readdir } from 'node:fs/promises';
 import { test } from 'node:test';
+import { importFile } from '../exchange/steps';
 import { createManualCard, getCard, scanCard } from '../support/cards';
 import {
   createClient,
@@ -102,4 +103,17 @@ test('account deletion removes personal data and leaves what was added to shared
   );
   assert.equal((await server.context.db.selectFrom('memos').select('id').execute()).length, 1);
   await createMember(server, { email: admin.email });
+});
+
+test('account deletion gives every contributed card a new revision, across batches', async () => {
+  const { book, members } = await createTeam(server);
+  const [admin, contributor] = members;
+  const names = Array.from({ length: 260 }, (_name, index) => `Person ${index}`);
+  await importFile(contributor, ['Name', ...names].join('\n'), { bookId: book.id }).expect(200);
+  await contributor.api.delete('/account').send({ password: PASSWORD }).expect(204);
+  const { body } = await admin.api.get('/cards').query({ bookId: book.id, limit: 1000 });
+  assert.deepEqual(
+    body.items.map(({ fields, ownerId, revision }) => [fields.fullName, ownerId, revision]),
+    names.map((name) => [name, null, 2]),
+  );
 });

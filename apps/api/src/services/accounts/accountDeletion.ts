@@ -1,10 +1,11 @@
 import { runTransaction } from '../../db/store';
+import { splitIntoBatches } from '../../lib/asyncIterables';
 import { recordAuditEvent } from '../../models/auditEvents';
 import { deleteEmptyBook } from '../../models/books';
-import { lockCardIds, lockContributedCards } from '../../models/cards';
+import { findCards, lockCardIds, lockContributedCardIds } from '../../models/cards';
 import { deleteUser, getUser } from '../../models/users';
 import { leaveOrganisation } from '../books/organisations';
-import { saveCard } from '../cards/cardWrites';
+import { saveCards } from '../cards/cardWrites';
 import { purgeCards, PURGE_BATCH_SIZE } from '../cards/trash';
 import type { ServiceContext } from '../context';
 import { enqueueUnlinkNotices } from '../linking/linkJobs';
@@ -13,18 +14,22 @@ import type { MemberPrincipal } from './caller';
 import { requirePassword } from './passwordChanges';
 import { endReviews } from './settings';
 
+const SAVE_BATCH_SIZE = 250;
+
 async function deletePersonalBook(transaction: ServiceContext, userId: string): Promise<void> {
-  for (;;) {
-    const cardIds = await lockCardIds(transaction, { bookId: userId }, PURGE_BATCH_SIZE);
-    if (cardIds.length === 0) return deleteEmptyBook(transaction, userId);
-    await purgeCards(transaction, cardIds);
-  }
+  const bookCardIds = await lockCardIds(transaction, { bookId: userId });
+  for await (const cardIds of splitIntoBatches(bookCardIds, PURGE_BATCH_SIZE)) await purgeCards(transaction, cardIds);
+  await deleteEmptyBook(transaction, userId);
 }
 
 /** Saves each shared card that names the user as contributor or memo author, so that devices drop the name. */
 async function anonymizeContributions(transaction: ServiceContext, userId: string): Promise<void> {
-  for (const card of await lockContributedCards(transaction, userId)) {
-    await saveCard(transaction, card, { ...card, ownerId: card.ownerId === userId ? null : card.ownerId });
+  for await (const cardIds of splitIntoBatches(await lockContributedCardIds(transaction, userId), SAVE_BATCH_SIZE)) {
+    const writes = (await findCards(transaction, cardIds)).map((card) => ({
+      previous: card,
+      next: { ...card, ownerId: card.ownerId === userId ? null : card.ownerId },
+    }));
+    await saveCards(transaction, writes);
   }
 }
 

@@ -1,3 +1,4 @@
+import { splitIntoBatches } from '../../lib/asyncIterables';
 import { recordBookChanges } from '../../models/bookChanges';
 import {
   insertCardRows,
@@ -69,9 +70,7 @@ export async function saveCard(
 
 /** Moves every card that `filter` matches to the personal book of `userId`, with its content unchanged. */
 export async function returnCards(transaction: ServiceContext, filter: CardIdFilter, userId: string): Promise<void> {
-  for (;;) {
-    const cardIds = await lockCardIds(transaction, filter, RETURN_BATCH_SIZE);
-    if (cardIds.length === 0) return;
+  for await (const cardIds of splitIntoBatches(await lockCardIds(transaction, filter), RETURN_BATCH_SIZE)) {
     await recordBookChanges(
       transaction,
       cardIds.map((id) => ({ id, bookId: userId })),
