@@ -4,6 +4,7 @@ import { createCipheriv, createDecipheriv, randomBytes, type CipherKey } from 'n
 const FORMAT_VERSION = 1;
 const ALGORITHM = 'aes-256-gcm';
 const NONCE_LENGTH = 12;
+const NONCE_BATCH_SIZE = 256;
 const TAG_LENGTH = 16;
 export const HEADER_LENGTH = 3;
 export const KEY_LENGTH = 32;
@@ -26,9 +27,19 @@ export function readKeyId(ciphertext: Buffer): number {
   return ciphertext.readUInt16BE(1);
 }
 
+let unusedNonceBytes = Buffer.alloc(0);
+
+/** Returns random bytes that no other call gets. A `randomBytes` call costs half as much as encrypting a short value. */
+function takeNonce(): Buffer {
+  if (unusedNonceBytes.length === 0) unusedNonceBytes = randomBytes(NONCE_LENGTH * NONCE_BATCH_SIZE);
+  const nonce = unusedNonceBytes.subarray(0, NONCE_LENGTH);
+  unusedNonceBytes = unusedNonceBytes.subarray(NONCE_LENGTH);
+  return nonce;
+}
+
 export function encryptBytes(key: CipherKey, keyId: number, plaintext: Buffer, associatedData: string): Buffer {
   const header = createHeader(keyId);
-  const nonce = randomBytes(NONCE_LENGTH);
+  const nonce = takeNonce();
   const cipher = createCipheriv(ALGORITHM, key, nonce).setAAD(Buffer.concat([header, Buffer.from(associatedData)]));
   return Buffer.concat([header, nonce, cipher.update(plaintext), cipher.final(), cipher.getAuthTag()]);
 }

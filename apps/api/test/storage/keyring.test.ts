@@ -23,6 +23,13 @@ test('a ciphertext decrypts only whole, unaltered and with its own associated da
   );
 });
 
+test('no nonce is used twice, across batches of random bytes', () => {
+  const plaintext = Buffer.from('Ada');
+  const ciphertexts = Array.from({ length: 1000 }, () => keyring.encrypt(plaintext, 'row'));
+  assert.equal(new Set(ciphertexts.map((ciphertext) => ciphertext.toString('hex'))).size, 1000);
+  for (const ciphertext of ciphertexts) assert.deepEqual(keyring.decrypt(ciphertext, 'row'), plaintext);
+});
+
 test('an older key still reads, and only the active key writes', () => {
   const oldKeyring = createKeyring([oldKey]);
   const plaintext = Buffer.from('Ada');
