@@ -16,9 +16,11 @@ const MIN_SUSPECT_PROBABILITY = 0.04;
 /** A card without a person is mostly advertising copy, any line of which could pass for a field. */
 const MIN_SUSPECT_PROBABILITY_WITHOUT_NAME = 0.3;
 
-export function createSideContext(rows: Segment[], { email, website }: AssignedTexts, locale: CardLocale): SideContext {
+export function createSideContext(rows: Segment[], contacts: AssignedTexts, locale: CardLocale): SideContext {
+  const { email, website } = contacts;
   const [mailbox, emailDomain] = formatValue('email', email?.segment.text ?? '').split('@');
   const textSizes = rows.filter(({ text }) => text.length > 2).map((row) => getExtent(row).textSize);
+  const isLoneHeadline = textSizes.length === 1 && Object.keys(contacts).length === 0;
   return {
     ...locale,
     mailboxes: mailbox && getCoverage(tagText(mailbox), 'genericMailboxes') < 1 ? [mailbox] : [],
@@ -32,8 +34,7 @@ export function createSideContext(rows: Segment[], { email, website }: AssignedT
         .filter(hasCjk)
         .join('\n'),
     ),
-    // The only text on a side is a headline.
-    medianTextSize: Math.max(1, getMedian(textSizes) / (textSizes.length === 1 ? 2 : 1)),
+    medianTextSize: Math.max(1, getMedian(textSizes) / (isLoneHeadline ? 2 : 1)),
     maxTextSize: Math.max(1, ...textSizes),
   };
 }
