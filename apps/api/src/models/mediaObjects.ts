@@ -20,7 +20,7 @@ export interface MediaObject extends MediaDescriptor {
 
 export type MediaFilter = { paths: string[] } | { resourceIds: string[]; kind: MediaKind } | { userId: string };
 
-export const descriptorColumn = defineEncryptedColumn<MediaDescriptor>('media_objects', 'descriptor');
+const descriptorColumn = defineEncryptedColumn<MediaDescriptor>('media_objects', 'descriptor');
 
 export async function insertMediaObject(store: Store, media: MediaObject): Promise<void> {
   const { path, kind, resourceId, userId, expiresAt, ...descriptor } = media;

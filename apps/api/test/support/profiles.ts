@@ -1,6 +1,6 @@
 import { createMember, takeVerificationCode } from './clients';
 
-export const PROFILE_FIELDS = { fullName: 'Sarah Miller', company: 'Kite Labs', title: 'Sales Director' };
+const PROFILE_FIELDS = { fullName: 'Sarah Miller', company: 'Kite Labs', title: 'Sales Director' };
 
 export async function updateProfile(member, update) {
   return (await member.api.put('/profile-card').send(update).expect(200)).body;

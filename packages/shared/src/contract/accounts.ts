@@ -19,10 +19,7 @@ export const passwordSchema = z
   .min(1, encodeIssueMessage('required'))
   .max(MAX_PASSWORD_LENGTH, encodeIssueMessage('tooLong', MAX_PASSWORD_LENGTH));
 
-export const newPasswordSchema = passwordSchema.min(
-  MIN_PASSWORD_LENGTH,
-  encodeIssueMessage('tooShort', MIN_PASSWORD_LENGTH),
-);
+const newPasswordSchema = passwordSchema.min(MIN_PASSWORD_LENGTH, encodeIssueMessage('tooShort', MIN_PASSWORD_LENGTH));
 
 /** A code as people type or paste it: full-width forms, spaces, hyphens and letter case are insignificant. */
 const codeSchema = z
@@ -35,7 +32,7 @@ export const sixDigitCodeSchema = codeSchema.regex(/^\d{6}$/, encodeIssueMessage
 const displayNameSchema = createTextSchema(MAX_DISPLAY_NAME_LENGTH);
 
 /** `account` is the sign-in address. `work` is a second address, for the profile card and the organisation. */
-export const emailKindSchema = z.enum(['account', 'work']);
+const emailKindSchema = z.enum(['account', 'work']);
 export type EmailKind = z.output<typeof emailKindSchema>;
 
 const accountSettingsSchema = z.object({
@@ -47,7 +44,7 @@ const accountSettingsSchema = z.object({
 });
 export type AccountSettings = z.output<typeof accountSettingsSchema>;
 
-export const userSchema = accountSettingsSchema.extend({
+const userSchema = accountSettingsSchema.extend({
   id: idSchema,
   email: z.string(),
   isEmailVerified: z.boolean(),

@@ -32,7 +32,6 @@ const exportFileSchema = z.object({
   mediaType: z.string(),
   rowCount: z.number(),
 });
-export type ExportFile = z.output<typeof exportFileSchema>;
 
 const exportJobSchema = z.object({
   id: idSchema,

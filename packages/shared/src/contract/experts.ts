@@ -12,15 +12,15 @@ import {
 
 export const MAX_EXPERT_TAG_COUNT = 15;
 export const MAX_EXPERT_BIO_LENGTH = 500;
-export const MAX_EXCHANGE_MESSAGE_LENGTH = 300;
+const MAX_EXCHANGE_MESSAGE_LENGTH = 300;
 /** How long after an answer the same member may ask the same expert again. */
 export const EXCHANGE_COOLDOWN_DAYS = 30;
 const MAX_EXPERT_TAG_LENGTH = 40;
 
-export const expertTagSchema = createTextSchema(MAX_EXPERT_TAG_LENGTH);
+const expertTagSchema = createTextSchema(MAX_EXPERT_TAG_LENGTH);
 
 /** Keeps the first of the tags that differ only in case, accents, width or kana script. */
-export function deduplicateTags(tags: string[]): string[] {
+function deduplicateTags(tags: string[]): string[] {
   const foldedTags = new Set<string>();
   return tags.filter((tag) => foldedTags.size < foldedTags.add(foldCharacters(tag)).size);
 }

@@ -2,14 +2,7 @@ import type { CardFields } from '../cards/fields';
 import { foldCharacters, markWordBoundaries, WORD_BOUNDARY } from './folding';
 import { listKanaSpellings, listLatinSpellings, romanizeKana, shortenLongVowels } from './romaji';
 
-export const SEARCH_FIELD_KEYS = [
-  'fullName',
-  'company',
-  'department',
-  'title',
-  'nameReading',
-  'companyReading',
-] as const;
+const SEARCH_FIELD_KEYS = ['fullName', 'company', 'department', 'title', 'nameReading', 'companyReading'] as const;
 
 const KANA_PHRASES = /[ぁ-ゔ][ぁ-ゔー ]*/g;
 const KANA_WORD = /^[ぁ-ゔー]{1,20}$/;
