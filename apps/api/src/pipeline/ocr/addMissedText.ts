@@ -2,15 +2,14 @@ import { containsPoint } from '../image/geometry';
 import type { RasterImage } from '../types';
 import { findInkRuns, type InkRun } from './detection/findInkRuns';
 import { fitRegionToInk } from './detection/fitRegionToInk';
-import { convertToImagePoint, getRegionQuad, resizeRegion, type TextRegion } from './detection/textRegion';
-import { CJK_CHARACTER, HAN_PLACEHOLDER, ICON_CHARACTERS } from './recognition/alphabet';
-import type { DecodedLine } from './recognition/decodeLine';
+import { convertToImagePoint, getRegionQuad, isColumn, resizeRegion, type TextRegion } from './detection/textRegion';
+import { CJK_CHARACTER, CJK_TEXT, HAN_PLACEHOLDER, ICON_CHARACTERS } from './recognition/alphabet';
+import { getLineText, type DecodedLine } from './recognition/decodeLine';
 
 const PHONE_NUMBER = /^[+(]?\d[\d ()./-]{6}/;
 const NUMBER_LABEL = new RegExp(`^(?:${Object.values(ICON_CHARACTERS).join('|')}|[cdfmopt][.:]?)$`, 'i');
 const KANJI_NAME = new RegExp(`^${HAN_PLACEHOLDER}(?: ?[\\p{sc=Han}\\p{sc=Hiragana}]){0,6}$`, 'u');
 const FURIGANA = /^(?:[\p{sc=Hiragana}\p{sc=Katakana}]ー? ?){2,}$/u;
-const CJK_TEXT = new RegExp(`^(?:${CJK_CHARACTER.source} ?)+$`, 'u');
 const MAX_NAME_PART_LENGTH = 4;
 
 /** Lengths in units of a line's thickness. */
@@ -27,10 +26,6 @@ interface Probe {
   minConfidence: number;
   /** The line that the text belongs to, extended over `region`. It is read again if the probe succeeds. */
   extendedRegion?: TextRegion;
-}
-
-function getText({ glyphs }: DecodedLine): string {
-  return glyphs.reduce((text, glyph) => text + glyph.text, '').trim();
 }
 
 /** Returns the marks before and after `region` that are part of no line. */
@@ -82,7 +77,7 @@ function probeFurigana(image: RasterImage, { region }: DecodedLine, lines: Decod
 }
 
 function listProbes(image: RasterImage, line: DecodedLine, lines: DecodedLine[]): Probe[] {
-  const text = getText(line);
+  const text = getLineText(line);
   const isLargest = lines.every(
     ({ region, glyphs }) => glyphs.length < 2 || 0.85 * region.thickness < line.region.thickness,
   );
@@ -90,12 +85,12 @@ function listProbes(image: RasterImage, line: DecodedLine, lines: DecodedLine[])
     ...(PHONE_NUMBER.test(text) ? probeNumberLabel(image, line, lines) : []),
     ...(CJK_CHARACTER.test(text) ? probeCjkEnds(image, line, lines) : []),
     ...(isLargest && KANJI_NAME.test(text) ? probeFurigana(image, line, lines) : []),
-  ].filter(({ region }) => region.length > MIN_MARK_LENGTH * region.thickness);
+  ].filter(({ region }) => region.length > (isColumn(region) ? 0 : MIN_MARK_LENGTH * region.thickness));
 }
 
 function isAccepted(line: DecodedLine, { pattern, minConfidence }: Probe): boolean {
   const confidenceSum = line.glyphs.reduce((sum, { variants }) => sum + (variants[0]?.confidence ?? 0), 0);
-  return pattern.test(getText(line)) && confidenceSum >= minConfidence * line.glyphs.length;
+  return pattern.test(getLineText(line)) && confidenceSum >= minConfidence * line.glyphs.length;
 }
 
 /**

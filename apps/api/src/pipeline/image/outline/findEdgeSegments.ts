@@ -7,16 +7,21 @@ const MIN_SEGMENT_LENGTH = 20;
 /** The cosine of twice the greatest angle, 20 degrees, between a pixel's edge direction and its segment's. */
 const MIN_ALIGNMENT = Math.cos((2 * 20 * Math.PI) / 180);
 const MAX_MERGE_OFFSET = 1.2;
+const MAX_PARALLEL_SINE = 0.2;
+const MAX_PARALLEL_SHARE = 0.7;
 
 /** Ridge pixels of the gradient, each with the unit vector of twice its direction, which ignores polarity. */
 interface EdgeMap {
   mask: Uint8Array;
+  energies: Float32Array;
   cosines: Float32Array;
   sines: Float32Array;
 }
 
 interface Segment extends ClusterAxis {
   pixelIndexes: number[];
+  /** Grows with length and contrast, so that a card's short side outranks the long, faint stripes of a desk. */
+  prominence: number;
 }
 
 function findEdgePixels({ horizontal, vertical, width, height }: GradientField): EdgeMap {
@@ -44,10 +49,10 @@ function findEdgePixels({ horizontal, vertical, width, height }: GradientField):
     const step = cosines[index]! > 0 ? 1 : width;
     if (energy > energies[index - step]! && energy >= energies[index + step]!) mask[index] = 1;
   }
-  return { mask, cosines, sines };
+  return { mask, energies, cosines, sines };
 }
 
-function tracePieces({ mask, cosines, sines }: EdgeMap, width: number): Segment[] {
+function tracePieces({ mask, energies, cosines, sines }: EdgeMap, width: number): Segment[] {
   const pieces: Segment[] = [];
   let [cosineSum, sineSum] = [0, 0];
   const acceptPixel = (index: number): boolean => {
@@ -62,7 +67,9 @@ function tracePieces({ mask, cosines, sines }: EdgeMap, width: number): Segment[
     cosineSum = cosines[seedIndex]!;
     sineSum = sines[seedIndex]!;
     const pixelIndexes = takeCluster(mask, width, seedIndex, acceptPixel);
-    if (pixelIndexes.length >= MIN_PIECE_LENGTH) pieces.push({ ...measureCluster(pixelIndexes, width), pixelIndexes });
+    if (pixelIndexes.length < MIN_PIECE_LENGTH) continue;
+    const prominence = pixelIndexes.reduce((sum, index) => sum + energies[index]! ** 0.2, 0);
+    pieces.push({ ...measureCluster(pixelIndexes, width), pixelIndexes, prominence });
   }
   return pieces;
 }
@@ -77,22 +84,30 @@ function isContinuation(segment: Segment, piece: Segment): boolean {
   return gap < segment.length / 2 && across + endOffset < MAX_MERGE_OFFSET * (1 + along / segment.length);
 }
 
-function compareByPixelCount(first: Segment, second: Segment): number {
-  return second.pixelIndexes.length - first.pixelIndexes.length;
+/** Returns the `maxCount` most prominent segments, but leaves room for other directions than the commonest. */
+function selectProminent(segments: Segment[], maxCount: number): Segment[] {
+  const selected: Segment[] = [];
+  for (const segment of segments.toSorted((first, second) => second.prominence - first.prominence)) {
+    if (selected.length === maxCount) break;
+    const parallels = selected.filter(({ angle }) => Math.abs(Math.sin(angle - segment.angle)) < MAX_PARALLEL_SINE);
+    if (parallels.length < MAX_PARALLEL_SHARE * maxCount) selected.push(segment);
+  }
+  return selected;
 }
 
-/** Returns the `maxCount` longest straight edges. Collinear pieces with short gaps count as one. */
+/** Returns the `maxCount` most prominent straight edges. Collinear pieces with short gaps count as one. */
 export function findEdgeSegments(field: GradientField, maxCount: number): ClusterAxis[] {
-  const pieces = tracePieces(findEdgePixels(field), field.width).sort(compareByPixelCount);
   const segments: Segment[] = [];
-  for (const piece of pieces.slice(0, 4 * maxCount)) {
+  for (const piece of selectProminent(tracePieces(findEdgePixels(field), field.width), 4 * maxCount)) {
     const segment = segments.find((candidate) => isContinuation(candidate, piece));
-    segment?.pixelIndexes.push(...piece.pixelIndexes);
-    if (segment) Object.assign(segment, measureCluster(segment.pixelIndexes, field.width));
-    else segments.push(piece);
+    if (segment) {
+      segment.pixelIndexes.push(...piece.pixelIndexes);
+      segment.prominence += piece.prominence;
+      Object.assign(segment, measureCluster(segment.pixelIndexes, field.width));
+    } else {
+      segments.push(piece);
+    }
   }
-  return segments
-    .filter(({ length }) => length >= MIN_SEGMENT_LENGTH)
-    .sort(compareByPixelCount)
-    .slice(0, maxCount);
+  const longSegments = segments.filter(({ length }) => length >= MIN_SEGMENT_LENGTH);
+  return selectProminent(longSegments, maxCount);
 }

@@ -15,7 +15,7 @@ const MAX_END_GAP = 0.25;
 const MAX_COLUMN_END_GAP = 0.95;
 
 /** Returns, for each row, the mean step between neighbouring pixels. Weak steps, which are noise, count less. */
-function measureRowActivity({ data, width, height }: RasterImage): number[] {
+export function measureRowActivity({ data, width, height }: RasterImage): number[] {
   return Array.from({ length: height }, (_, row) => {
     let sum = 0;
     for (let offset = 3 * row * width; offset < 3 * ((row + 1) * width - 2); offset++) {

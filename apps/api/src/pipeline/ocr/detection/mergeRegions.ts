@@ -74,6 +74,7 @@ export function mergeRegions(regions: TextRegion[]): TextRegion[] {
 function isCovered(region: TextRegion, other: TextRegion): boolean {
   const coversPosition = (fraction: number): boolean =>
     containsPoint(getRegionQuad(other), convertToImagePoint(region, [fraction * region.length, 0]));
+  if (region.length < other.thickness && other.length > region.length && coversPosition(0)) return true;
   // The detector also marks slivers between the characters of large, widely spaced type.
   if (other.thickness > 2 * region.thickness)
     return region.length < 3 * other.thickness && coversPosition(-0.4) !== coversPosition(0.4);

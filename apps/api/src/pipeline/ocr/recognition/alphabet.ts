@@ -6,6 +6,8 @@ export const UNREADABLE_CHARACTER = '\ufffd';
 
 export const CJK_CHARACTER = /[\p{sc=Han}\p{sc=Hiragana}\p{sc=Katakana}ー]/u;
 
+export const CJK_TEXT = new RegExp(`^(?:${CJK_CHARACTER.source} ?)+$`, 'u');
+
 /** The characters that stand for the pictograms which label contact details. */
 export const ICON_CHARACTERS = { phone: '☎', mobile: '📱', fax: '📠', email: '✉', address: '📍', website: '🌐' };
 

@@ -7,9 +7,9 @@ import type { Reading } from './searchReadings';
 
 const HAN_CLASS = ALPHABET.indexOf(HAN_PLACEHOLDER);
 const MIN_READING_SHARE = 0.002;
-/** Small and full-size kana have the same shape, but a small one can only follow certain others. */
-const MISPLACED_SMALL_KANA = /(?<![きぎしじちぢにひびぴみり] ?)[ゃゅょ]|^[っァィゥェォッャュョ]/;
-const MISPLACED_KANA_FACTOR = 0.02;
+/** Spellings that look like far commoner ones: a small kana where none can stand, and Slovak ľ for l'. */
+const IMPLAUSIBLE_SPELLING = /(?<![きぎしじちぢにひびぴみり] ?)[ゃゅょ]|^[っァィゥェォッャュョ]|[Ľľ]['AEÉHIOS]/;
+const IMPLAUSIBLE_SPELLING_FACTOR = 0.02;
 
 /** One character of a line before the page's writing system is known. */
 export interface Glyph {
@@ -27,8 +27,12 @@ export interface DecodedLine {
   glyphs: Glyph[];
 }
 
+export function getLineText({ glyphs }: DecodedLine): string {
+  return glyphs.reduce((text, glyph) => text + glyph.text, '').trim();
+}
+
 function weighReading({ classes, probability }: Reading): number {
-  return probability * (MISPLACED_SMALL_KANA.test(convertClassesToText(classes)) ? MISPLACED_KANA_FACTOR : 1);
+  return probability * (IMPLAUSIBLE_SPELLING.test(convertClassesToText(classes)) ? IMPLAUSIBLE_SPELLING_FACTOR : 1);
 }
 
 function convertClassesToText(classes: string): string {

@@ -1,6 +1,6 @@
 import { blurImage, resizeImage, warpQuad } from '../../image/raster';
 import type { RasterImage } from '../../types';
-import { getRegionQuad, type TextRegion } from '../detection/textRegion';
+import { getRegionQuad, isColumn, type TextRegion } from '../detection/textRegion';
 import { loadModel } from '../models/loadModel';
 import { MODEL_FILES } from '../models/modelFiles';
 import { ALPHABET } from './alphabet';
@@ -11,6 +11,8 @@ import { searchReadings, type Reading } from './searchReadings';
 
 const MIN_FRAME_COUNT = 3;
 const MAX_FRAME_COUNT = 400;
+/** The square of a 一 at the end of a column extends this far beyond its ink, relative to the thickness. */
+const COLUMN_END_MARGIN = 0.4;
 const MIN_LOG_PROBABILITY = -10;
 
 /** The result of running the recogniser once on one line. */
@@ -48,7 +50,8 @@ export async function loadLineReader(backbone: Backbone): Promise<LineReader> {
 
   async function readLine(image: RasterImage, region: TextRegion, framing: Framing): Promise<LinePass> {
     const scale = framing.inkHeight / region.thickness;
-    const length = region.length + 2 * framing.endMargin * region.thickness;
+    const endMargin = framing.endMargin + (isColumn(region) ? COLUMN_END_MARGIN : 0);
+    const length = region.length + 2 * endMargin * region.thickness;
     const idealFrameCount = Math.round((length * scale * framing.stretch) / FRAME_WIDTH);
     const frameCount = Math.max(MIN_FRAME_COUNT, Math.min(MAX_FRAME_COUNT, idealFrameCount));
     const crop = await cropLine(
