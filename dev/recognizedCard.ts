@@ -1,6 +1,7 @@
+import { NO_IMAGES } from '@deckle/shared';
 import { randomUUID } from 'node:crypto';
 import { runTransaction } from '../apps/api/src/db/store';
-import { buildCard, NO_IMAGES } from '../apps/api/src/models/storedCard';
+import { buildCard } from '../apps/api/src/models/storedCard';
 import type { DigitizedCard } from '../apps/api/src/pipeline/types';
 import { stageCardImage } from '../apps/api/src/services/cards/cardImages';
 import { insertCard } from '../apps/api/src/services/cards/cardWrites';

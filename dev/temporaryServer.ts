@@ -59,11 +59,11 @@ export async function startTemporaryServer(
     createApiServer(context, { ...CLIENT_DIRECTORIES, corsOrigins: [], trustedProxyCount: 1, ...httpOptions }),
   );
 
-  async function close(): Promise<void> {
+  async function closeServer(): Promise<void> {
     server.close().closeAllConnections();
     await context.db.destroy();
     await Promise.all([dropDatabase(databaseUrl), rm(mediaDirectory, { recursive: true, force: true })]);
   }
 
-  return { url, databaseUrl, mediaDirectory, context, mails, close };
+  return { url, databaseUrl, mediaDirectory, context, mails, close: closeServer };
 }

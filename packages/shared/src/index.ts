@@ -2,6 +2,7 @@ export * from './cards/card';
 export * from './cards/edits';
 export * from './cards/fieldPresentation';
 export * from './cards/fields';
+export * from './colors';
 export * from './contract/accounts';
 export * from './contract/books';
 export * from './contract/cards';

@@ -1,4 +1,12 @@
-import type { CardContent, CardFields, CardImages, CardSide, CardStatus, FailureReason } from '@deckle/shared';
+import {
+  NO_IMAGES,
+  type CardContent,
+  type CardFields,
+  type CardImages,
+  type CardSide,
+  type CardStatus,
+  type FailureReason,
+} from '@deckle/shared';
 import { randomUUID } from 'node:crypto';
 
 /** The part of a card that is stored encrypted. */
@@ -28,15 +36,6 @@ export interface StoredCard extends CardDocument {
   updatedAt: Date;
   deletedAt: Date | null;
 }
-
-export const NO_IMAGES: CardImages = {
-  frontImagePath: null,
-  backImagePath: null,
-  frontRectifiedPath: null,
-  backRectifiedPath: null,
-  thumbnailPath: null,
-  mergedImagePaths: [],
-};
 
 /** Returns a new `ready` card with no images, unless `properties` says otherwise. */
 export function buildCard(

@@ -1,8 +1,7 @@
-import type { CardFields } from '@deckle/shared';
+import { LIGHT_COLORS as COLORS, type CardFields } from '@deckle/shared';
 import QRCode from 'qrcode';
 import sharp, { type OverlayOptions } from 'sharp';
 import { truncateText } from '../lib/truncateText';
-import { LIGHT_COLORS as COLORS } from './colors';
 import { renderTextImage } from './textImage';
 
 // The speaker covers the middle and the bottom, so the text and the QR code take the top corners.

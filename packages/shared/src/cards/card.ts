@@ -63,6 +63,15 @@ const cardImagesSchema = z.object({
 });
 export type CardImages = z.output<typeof cardImagesSchema>;
 
+export const NO_IMAGES: CardImages = {
+  frontImagePath: null,
+  backImagePath: null,
+  frontRectifiedPath: null,
+  backRectifiedPath: null,
+  thumbnailPath: null,
+  mergedImagePaths: [],
+};
+
 /** A card without its signed URLs, which expire and are therefore not cached. */
 export const cardSnapshotSchema = z.object({
   id: idSchema,

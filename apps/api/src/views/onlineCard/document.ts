@@ -1,6 +1,5 @@
-import { profileErrors, type Language } from '@deckle/shared';
+import { LIGHT_COLORS, profileErrors, type Language } from '@deckle/shared';
 import { hashSha256 } from '../../lib/tokens';
-import { LIGHT_COLORS } from '../colors';
 import { html, type Html } from '../html';
 import { MESSAGES } from './messages';
 import { STYLESHEET } from './stylesheet';

@@ -1,6 +1,6 @@
-import { DARK_COLORS, LIGHT_COLORS } from '../colors';
+import { DARK_COLORS, LIGHT_COLORS } from '@deckle/shared';
 
-function declareColors(colors: Partial<typeof LIGHT_COLORS>): string {
+function declareColors(colors: typeof LIGHT_COLORS): string {
   return Object.entries(colors)
     .map(([name, color]) => `--${name}: ${color};`)
     .join(' ');
