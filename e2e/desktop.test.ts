@@ -141,3 +141,15 @@ test('the error of a field at the bottom edge of a form scrolls into view', asyn
   await getButton(page, 'Save').click();
   await expect(getVisibleText(page, /^Enter a web address/)).toBeInViewport({ ratio: 0.9 });
 });
+
+test('search results that fill several screens scroll to the last one', async (testContext) => {
+  const { page, member } = await openCardBook(testContext);
+  for (let number = 1; number <= 30; number++) await createManualCard(member, { fullName: `Guest ${number}.` });
+  await page.reload();
+  await getInput(page, 'Search cards').fill('guest');
+  await expect(getVisibleText(page, '30 cards')).toBeVisible();
+  await getCardRows(page).first().hover();
+  await expect
+    .poll(() => page.mouse.wheel(0, 1000).then(() => getCardRows(page).last().textContent()))
+    .toContain('Guest 1.');
+});

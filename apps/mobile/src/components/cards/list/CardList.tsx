@@ -1,6 +1,6 @@
-import { useCallback, useEffect, useEffectEvent, useRef, type ReactElement } from 'react';
+import { useCallback, useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList, type ListRenderItemInfo, type ViewToken } from 'react-native';
+import { FlatList, Platform, type ListRenderItemInfo, type ViewToken } from 'react-native';
 import { FAB_CLEARANCE, Text } from '../..';
 import type { CardSelection } from '../../../hooks/useCardSelection';
 import { formatMonth } from '../../../i18n';
@@ -8,15 +8,12 @@ import type { LocalCard } from '../../../store/types';
 import { createStyles, usePreferences } from '../../../theme';
 import { useSyncRefreshControl } from '../../Sync';
 import { CardRow, type CardRowProps, type SearchResult } from './CardRow';
+import { WebListCell } from './WebListCell';
 
 const VIEWABILITY_CONFIG = { itemVisiblePercentThreshold: 100 };
-const BROWSE_LIST_PROPS = { windowSize: 7 };
-/** Each keystroke replaces every row, so a search renders few rows and updates them in place instead of remounting. */
-const SEARCH_LIST_PROPS = {
-  windowSize: 2,
-  initialNumToRender: 8,
-  keyExtractor: (_card: LocalCard, index: number) => String(index),
-};
+const SCROLLING_WINDOW_SIZE = 7;
+/** Each keystroke can replace every row, so a search updates its rows in place instead of remounting them. */
+const SEARCH_LIST_PROPS = { initialNumToRender: 8, keyExtractor: (_card: LocalCard, index: number) => String(index) };
 
 interface CardListProps {
   /** During a search, the cards of `result` followed by the cards of its other matches. */
@@ -53,6 +50,7 @@ export function CardList({
   const { sortOrder } = usePreferences();
   const refreshControl = useSyncRefreshControl();
   const listRef = useRef<FlatList<LocalCard>>(null);
+  const [lastScrolledKey, setLastScrolledKey] = useState<string>();
   const viewableItemsRef = useRef<ViewToken[]>([]);
   const trackViewableItems = useCallback(({ viewableItems }: { viewableItems: ViewToken[] }) => {
     viewableItemsRef.current = viewableItems;
@@ -104,10 +102,14 @@ export function CardList({
       ref={listRef}
       data={cards}
       renderItem={renderItem}
+      CellRendererComponent={Platform.OS === 'web' ? WebListCell : undefined}
       ListHeaderComponent={header}
       ListEmptyComponent={emptyState}
       refreshControl={refreshControl}
-      {...(isSearching ? SEARCH_LIST_PROPS : BROWSE_LIST_PROPS)}
+      {...(isSearching && SEARCH_LIST_PROPS)}
+      // Results have no off-screen rows until the user scrolls them.
+      windowSize={isSearching && lastScrolledKey !== scrollKey ? 1 : SCROLLING_WINDOW_SIZE}
+      onScroll={({ nativeEvent }) => nativeEvent.contentOffset.y > 0 && setLastScrolledKey(scrollKey)}
       viewabilityConfig={VIEWABILITY_CONFIG}
       onViewableItemsChanged={trackViewableItems}
       onScrollToIndexFailed={({ index, averageItemLength }) =>
