@@ -24,6 +24,8 @@ interface ToastControls {
   showToast: (text: string, action?: Action) => void;
   /** Shows a thrown value in the user's language. */
   showError: (error: unknown) => void;
+  /** Hides the toast if it offers an action. */
+  hideActionToast: () => void;
 }
 
 const ToastContext = createContext<ToastControls | undefined>(undefined);
@@ -37,6 +39,7 @@ export function ToastProvider({ children }: PropsWithChildren): ReactElement {
     () => ({
       showToast: (text, action) => setToast({ text, action }),
       showError: (error) => setToast({ text: getErrorMessage(error), isError: true }),
+      hideActionToast: () => setToast((currentToast) => (currentToast?.action ? undefined : currentToast)),
     }),
     [],
   );

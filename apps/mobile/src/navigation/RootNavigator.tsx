@@ -2,10 +2,11 @@ import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { hide as hideSplashScreen } from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { useMemo, useState, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useMemo, useState, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
+import { useToast } from '../components';
 import { useSession } from '../hooks/useSession';
 import { useIsDesktop, useTheme, type Theme } from '../theme';
 import { linking } from './linking';
@@ -34,6 +35,9 @@ export function RootNavigator(): ReactElement {
   const navigationTheme = useMemo(() => createNavigationTheme(theme), [theme]);
   const { user } = useSession();
   const [isSigningUp, setIsSigningUp] = useState(false);
+  const { hideActionToast } = useToast();
+  // An Undo must not outlive the account that it was offered to.
+  useEffect(() => hideActionToast(), [user?.id, hideActionToast]);
 
   let stage: SessionStage = 'signedOut';
   if (user) stage = isSigningUp && !user.isEmailVerified ? 'verifying' : 'signedIn';

@@ -88,6 +88,19 @@ test('sign-out warns about an unsent card', async () => {
   await expectText('Create an account');
 });
 
+test('signing out withdraws the offer to undo a deletion', async () => {
+  const { database, user } = await setUpMember();
+  const card = database.addCard(user, { fullName: 'Priya Raman' });
+  await renderApp(`cards/${card.id}`);
+  for (const name of ['Card actions', 'Delete card']) await pressControl(name);
+  await expectText('Undo');
+  await waitFor(() => expect(database.listCards(user)).toEqual([]));
+  await pressControl('Settings', 'tab');
+  await pressControl('Sign out');
+  await expectText('Create an account');
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
 test('deleting the account needs the password and a confirmation', async () => {
   const { database } = await setUpMember();
   await renderApp('settings/delete-account');
