@@ -7,7 +7,9 @@ import { createStyles } from '../../../theme';
 
 /** The context shown around the text, as a fraction of the region's shorter side. */
 const MARGIN_RATIO = 0.25;
-const MAX_HEIGHTS = { horizontal: 56, vertical: 200 };
+const MAX_SHORT_SIDE = 56;
+/** Tall enough for a vertical address to be legible. */
+const MAX_HEIGHT = 320;
 
 function toPercent(part: number, whole: number): DimensionValue {
   return `${(part / whole) * 100}%`;
@@ -25,7 +27,7 @@ export function FieldRegionImage({ card, fieldKey }: { card: CardSnapshot; field
   const width = region.width + 2 * margin;
   const height = region.height + 2 * margin;
   const aspectRatio = width / height;
-  const maxWidth = MAX_HEIGHTS[aspectRatio >= 1 ? 'horizontal' : 'vertical'] * aspectRatio;
+  const maxWidth = aspectRatio >= 1 ? MAX_SHORT_SIDE * aspectRatio : Math.min(MAX_SHORT_SIDE, MAX_HEIGHT * aspectRatio);
   const imageBounds = {
     left: toPercent(margin - region.left, width),
     top: toPercent(margin - region.top, height),
