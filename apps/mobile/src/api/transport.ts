@@ -1,4 +1,6 @@
 import {
+  accountEndpoints,
+  bookEndpoints,
   commonErrors,
   errorResponseSchema,
   SESSION_TRANSPORT_HEADER,
@@ -13,7 +15,9 @@ import { API_URL } from './apiUrl';
 import { ApiError, clientErrors, createApiError } from './errors';
 
 const REQUEST_TIMEOUT_MS = 30_000;
-const TRANSFER_TIMEOUT_MS = 300_000;
+const LONG_TIMEOUT_MS = 300_000;
+/** These take time in proportion to the number of cards. */
+const SLOW_ENDPOINTS = new Set<Endpoint>([accountEndpoints.deleteAccount, bookEndpoints.deleteBook]);
 
 interface RequestParts {
   params?: Record<string, unknown>;
@@ -105,7 +109,7 @@ export function sendRequest<Definition extends Endpoint>(
       body,
       credentials: usesCookie ? 'include' : 'omit',
       signal: input.signal,
-      timeoutMs: endpoint.upload ? TRANSFER_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
+      timeoutMs: endpoint.upload || SLOW_ENDPOINTS.has(endpoint) ? LONG_TIMEOUT_MS : REQUEST_TIMEOUT_MS,
     },
     async (response) => (response.status === 204 ? undefined : response.json()),
   );
@@ -115,7 +119,7 @@ export function sendRequest<Definition extends Endpoint>(
 export function downloadBytes(url: string, signal?: AbortSignal): Promise<Uint8Array<ArrayBuffer>> {
   return fetchBody(
     new URL(url, API_URL).href,
-    { headers: { 'Accept-Language': getLanguage() }, cache: 'no-store', signal, timeoutMs: TRANSFER_TIMEOUT_MS },
+    { headers: { 'Accept-Language': getLanguage() }, cache: 'no-store', signal, timeoutMs: LONG_TIMEOUT_MS },
     async (response) => new Uint8Array(await response.arrayBuffer()),
   );
 }
