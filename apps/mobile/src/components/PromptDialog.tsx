@@ -61,7 +61,7 @@ export function PromptDialog({
       onClose={requestClose}
       buttons={[
         { label: t('actions.cancel'), variant: 'text', onPress: requestClose },
-        { label: submitLabel ?? t('actions.save'), isLoading: form.isSubmitting, onPress: form.submit },
+        { label: submitLabel ?? t('actions.save'), isLoading: form.isSubmitting, onPress: form.submitForm },
       ]}
     >
       {children}
@@ -71,7 +71,7 @@ export function PromptDialog({
         {...input}
         hint={getHint?.(value)}
         autoFocus
-        onSubmitEditing={input.multiline ? undefined : form.submit}
+        onSubmitEditing={input.multiline ? undefined : form.submitForm}
       />
       {suggestion && suggestion.value !== value && (
         <Row>

@@ -13,7 +13,7 @@ interface SubmitFormOptions<Values extends FieldValues, Output> {
 }
 
 interface SubmitForm<Values extends FieldValues, Output> extends UseFormReturn<Values, unknown, Output> {
-  submit: () => void;
+  submitForm: () => void;
   isSubmitting: boolean;
   /** The failure of the last submission, unless a field shows it. */
   error: unknown;
@@ -39,13 +39,13 @@ export function useSubmitForm<Values extends FieldValues, Output>({
       form.setError(name as FieldPath<Values>, { message }, { shouldFocus: true });
   }
 
-  function submit(): void {
+  function submitForm(): void {
     if (isSubmitting) return;
     setError(undefined);
     void form.handleSubmit((values) => onSubmit(values).catch(showError))();
   }
 
-  return { ...form, submit, isSubmitting, error };
+  return { ...form, submitForm, isSubmitting, error };
 }
 
 function getFieldMessages(error: unknown, errorFields: Record<string, string>): Record<string, string> {

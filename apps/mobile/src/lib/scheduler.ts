@@ -2,7 +2,7 @@ const BASE_BACKOFF_MS = 1000;
 
 export interface Scheduler {
   /** Runs the task now, or right after the run in progress. Resolves when that run has ended. */
-  trigger: () => Promise<void>;
+  requestRun: () => Promise<void>;
 }
 
 /** Returns an exponential delay with jitter, of at most `maxDelayMs`. `failureCount` starts at 1. */
@@ -12,7 +12,7 @@ export function getBackoffMs(failureCount: number, maxDelayMs: number): number {
 
 /**
  * Runs `task`, never concurrently, until `signal` aborts. `task` must not reject. It returns the delay in
- * milliseconds before its next run, or `Infinity` to wait for a trigger.
+ * milliseconds before its next run, or `Infinity` to wait for `requestRun`.
  */
 export function createScheduler(task: () => Promise<number>, signal: AbortSignal): Scheduler {
   let timer: ReturnType<typeof setTimeout> | undefined;
@@ -24,15 +24,15 @@ export function createScheduler(task: () => Promise<number>, signal: AbortSignal
     clearTimeout(timer);
     if (signal.aborted) return;
     const delayMs = await task();
-    if (!signal.aborted && delayMs < Infinity) timer = setTimeout(trigger, delayMs);
+    if (!signal.aborted && delayMs < Infinity) timer = setTimeout(requestRun, delayMs);
   }
 
-  function trigger(): Promise<void> {
+  function requestRun(): Promise<void> {
     if (!isRunQueued) lastRun = lastRun.then(runTask);
     isRunQueued = true;
     return lastRun;
   }
 
   signal.addEventListener('abort', () => clearTimeout(timer));
-  return { trigger };
+  return { requestRun };
 }

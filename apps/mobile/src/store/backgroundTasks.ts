@@ -39,7 +39,7 @@ export function startBackgroundTasks(store: AppStore, signal: AbortSignal): Sche
   const account = scheduleOptionalTask(refreshUser, scope);
 
   function triggerAll(isActive: boolean): void {
-    if (isActive) for (const scheduler of [sync, uploads, thumbnails, account]) void scheduler.trigger();
+    if (isActive) for (const scheduler of [sync, uploads, thumbnails, account]) void scheduler.requestRun();
   }
 
   const unsubscribers = [
@@ -47,9 +47,9 @@ export function startBackgroundTasks(store: AppStore, signal: AbortSignal): Sche
     focusManager.subscribe(triggerAll),
     store.subscribeToActions((action, previousState) => {
       const { cards, status } = store.getState();
-      if (requiresSync(action)) void sync.trigger();
-      if (cards !== previousState.cards) void thumbnails.trigger();
-      if (actions.scansQueued.match(action) || actions.scanRetried.match(action)) void uploads.trigger();
+      if (requiresSync(action)) void sync.requestRun();
+      if (cards !== previousState.cards) void thumbnails.requestRun();
+      if (actions.scansQueued.match(action) || actions.scanRetried.match(action)) void uploads.requestRun();
       if (previousState.status.syncError && !status.syncError) triggerAll(true);
     }),
   ];

@@ -43,7 +43,7 @@ export function createDataLayer(): DataLayer {
   let activeSession: { userId: string; controller: AbortController; sync: Scheduler } | undefined;
   let unrevokedToken: string | undefined;
 
-  const syncNow = async (): Promise<void> => activeSession?.sync.trigger();
+  const syncNow = async (): Promise<void> => activeSession?.sync.requestRun();
   const queryClient = createQueryClient((error) => {
     if (hasErrorCode(error, bookErrors.book_forbidden.code)) void syncNow();
   });

@@ -9,7 +9,7 @@ import { createPhotoFile, describePhoto } from '../support/native/imageManipulat
 import { renderApp } from '../support/renderApp';
 import { HttpError } from '../support/server';
 
-async function press(...labels) {
+async function pressControls(...labels) {
   for (const label of labels) {
     await waitFor(() => expect(screen.getByLabelText(label)).toBeEnabled());
     await act(async () => fireEvent.press(screen.getByLabelText(label)));
@@ -40,7 +40,7 @@ async function waitForUploads({ database }, cardCount) {
 
 test('retake, back side and confirm put one card in the list as digitising', async () => {
   const server = await openScan();
-  await press('Take photo', 'Retake', 'Take photo', 'Add back', 'Take photo', 'Confirm');
+  await pressControls('Take photo', 'Retake', 'Take photo', 'Add back', 'Take photo', 'Confirm');
   expect(await screen.findByText('Digitising…')).toBeOnTheScreen();
   expect(await waitForUploads(server, 1)).toMatchObject([{ front: 'picture 2', back: 'picture 3' }]);
 
@@ -51,11 +51,11 @@ test('retake, back side and confirm put one card in the list as digitising', asy
 
 test('a batch goes to the chosen book, and its memo reaches the cards scanned before and after it was typed', async () => {
   const server = await openScan((database, user) => database.addBook(user, 'Sales'));
-  await press('Save to: Personal');
+  await pressControls('Save to: Personal');
   fireEvent.press(await screen.findByText('Sales'));
-  await press('Take photo', 'Scan next', 'Add memo');
+  await pressControls('Take photo', 'Scan next', 'Add memo');
   fireEvent.changeText(screen.getByLabelText('Memo'), 'Met at the expo');
-  await press('Save', 'Take photo', 'Scan next', 'Done (2)');
+  await pressControls('Save', 'Take photo', 'Scan next', 'Done (2)');
   const expectedCard = { bookName: 'Sales', memos: ['Met at the expo'] };
   expect(await waitForUploads(server, 2)).toMatchObject([expectedCard, expectedCard]);
 });
@@ -67,7 +67,7 @@ test('the system camera and several library photos each become a card', async ()
     .mocked(launchImageLibraryAsync)
     .mockResolvedValueOnce({ canceled: true, assets: null })
     .mockResolvedValueOnce({ canceled: false, assets: [createPhotoFile('first'), createPhotoFile('second')] });
-  await press('Use the camera app', 'Scan next', 'Choose photos', 'Choose photos', 'Add 2 cards');
+  await pressControls('Use the camera app', 'Scan next', 'Choose photos', 'Choose photos', 'Add 2 cards');
   expect(await waitForUploads(server, 3)).toMatchObject([{ front: 'system' }, { front: 'first' }, { front: 'second' }]);
 });
 
@@ -80,7 +80,7 @@ test('each selected outline of a photo of several cards becomes a card', async (
     [0.2, top + 0.2],
   ];
   server.route(cardEndpoints.findOutlines, () => ({ outlines: [0.1, 0.4, 0.7].map(createOutline) }));
-  await press('Several cards', 'Take photo', 'Card 2', 'Add 2 cards');
+  await pressControls('Several cards', 'Take photo', 'Card 2', 'Add 2 cards');
   await waitForUploads(server, 2);
   expect(server.getRequests(cardEndpoints.uploadImage).map(({ body }) => body.outline.split(',').length)).toEqual([
     8, 8,
@@ -92,14 +92,14 @@ test('a denied camera is explained, with settings and manual entry, and starts o
   await openScan();
   expect(await screen.findByText('Camera access is off')).toBeOnTheScreen();
   expect(screen.getByLabelText('Enter manually')).toBeEnabled();
-  await press('Open settings');
+  await pressControls('Open settings');
   expect(Linking.openSettings).toHaveBeenCalled();
 
   camera.isGranted = true;
   await act(async () =>
     jest.mocked(AppState.addEventListener).mock.calls.forEach(([, listener]) => listener('active')),
   );
-  await press('Take photo');
+  await pressControls('Take photo');
   expect(await screen.findByLabelText('Photo of the front')).toBeOnTheScreen();
 });
 
@@ -109,7 +109,7 @@ test.each([
 ])('the list says %s while the upload stays queued', async (expectedText, fault) => {
   const server = await openScan();
   server.failNext(cardEndpoints.uploadImage, ...Array(10).fill(fault));
-  await press('Take photo', 'Confirm');
+  await pressControls('Take photo', 'Confirm');
   expect((await screen.findAllByText(expectedText))[0]).toBeOnTheScreen();
 });
 
@@ -118,7 +118,7 @@ test('the card of a refused photo gives the reason and can be discarded', async 
   jest.spyOn(Image, 'getSize').mockImplementation((_uri, onSuccess) => onSuccess(1600, 1000));
   const server = await openScan();
   server.failNext(cardEndpoints.uploadImage, cardErrors.unsupported_image);
-  await press('Take photo', 'Confirm');
+  await pressControls('Take photo', 'Confirm');
   await pressControl(/Not uploaded/);
   expect(await screen.findByLabelText('Card actions')).toBeOnTheScreen();
   expect(screen.queryByText(/The photo is safe/)).toBeNull();

@@ -28,7 +28,7 @@ const stepArbitrary = fc.record({
   endpointName: fc.constantFrom(...Object.keys(ENDPOINTS)),
 });
 
-function summarize(cards) {
+function summarizeCards(cards) {
   return Object.fromEntries(
     cards.map(({ id, fields, memos }) => [id, { fields, memos: memos.map(({ text }) => text) }]),
   );
@@ -63,7 +63,7 @@ async function runSteps(steps) {
   const { server, user, device: firstDevice } = await launchSignedIn();
   let device = firstDevice;
   let models = [];
-  const getExpectedCards = () => summarize(models.filter(({ undo }) => !undo));
+  const getExpectedCards = () => summarizeCards(models.filter(({ undo }) => !undo));
 
   for (const [index, step] of steps.entries()) {
     if (USER_ACTIONS.includes(step.name)) await performUserAction(device.store, models, step, `Text ${index}`);
@@ -78,7 +78,7 @@ async function runSteps(steps) {
       // Undo is not offered after a restart.
       models = models.filter(({ undo }) => !undo);
     }
-    expect(summarize(selectCards(device.getState()))).toEqual(getExpectedCards());
+    expect(summarizeCards(selectCards(device.getState()))).toEqual(getExpectedCards());
   }
 
   setOnline(server, true);
@@ -86,8 +86,8 @@ async function runSteps(steps) {
   await device.stop();
   const serverCards = server.database.listCards(user).filter(({ deletedAt }) => !deletedAt);
   expect(selectUnsentCount(device.getState())).toBe(0);
-  expect(summarize(selectCards(device.getState()))).toEqual(getExpectedCards());
-  expect(summarize(serverCards.map((card) => ({ ...card, memos: server.database.listMemos(card.id) })))).toEqual(
+  expect(summarizeCards(selectCards(device.getState()))).toEqual(getExpectedCards());
+  expect(summarizeCards(serverCards.map((card) => ({ ...card, memos: server.database.listMemos(card.id) })))).toEqual(
     getExpectedCards(),
   );
 }

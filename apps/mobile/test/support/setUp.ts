@@ -43,7 +43,8 @@ for (const level of ['warn', 'error'] as const) {
   console[level] = (...values) => EXPECTED_WARNING.test(String(values[0])) || printMessage(...values);
 }
 
-configure({ asyncUtilTimeout: 15_000 });
+// With a cold cache, a wait includes transforming the modules that React Native loads lazily.
+configure({ asyncUtilTimeout: 45_000 });
 
 // The garbage collection timers of unmounted queries must not keep the process alive.
 timeoutManager.setTimeoutProvider({

@@ -34,11 +34,11 @@ export function VerificationForm({ kind, onVerified }: VerificationFormProps): R
         kind="code"
         label={t('code')}
         autoFocus
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
       <ErrorBanner error={form.error} />
       <Column gap="sm">
-        <Button label={t('submit')} onPress={form.submit} isLoading={form.isSubmitting} />
+        <Button label={t('submit')} onPress={form.submitForm} isLoading={form.isSubmitting} />
         <Button
           variant="secondary"
           label={t('resend')}

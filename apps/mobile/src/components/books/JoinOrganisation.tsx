@@ -28,10 +28,10 @@ export function JoinOrganisation({ emailDomain, name }: JoinOrganisationProps): 
       </Text>
       <Text color="textMuted">{t(`${mode}.message`, { domain: emailDomain })}</Text>
       {name === null && (
-        <TextField control={form.control} name="name" kind="name" label={t('name')} onSubmitEditing={form.submit} />
+        <TextField control={form.control} name="name" kind="name" label={t('name')} onSubmitEditing={form.submitForm} />
       )}
       <ErrorBanner error={form.error} />
-      <Button label={t(`${mode}.submit`)} isLoading={form.isSubmitting} onPress={form.submit} />
+      <Button label={t(`${mode}.submit`)} isLoading={form.isSubmitting} onPress={form.submitForm} />
     </Section>
   );
 }

@@ -14,7 +14,7 @@ const PROVIDER_OPTIONS = [
 export function CardDavForm(): ReactElement {
   const { t } = useTranslation('sharing', { keyPrefix: 'online' });
   const [providerUrl, setProviderUrl] = useState<string>(PROVIDER_OPTIONS[0].value);
-  const { control, formState, setFocus, setValue, submit, isSubmitting, error } = useSubmitForm({
+  const { control, formState, setFocus, setValue, submitForm, isSubmitting, error } = useSubmitForm({
     schema: cardDavCredentialsSchema,
     defaultValues: { serverUrl: providerUrl, username: '', password: '' },
     onSubmit: useConnectCardDavAccount().mutateAsync,
@@ -31,7 +31,7 @@ export function CardDavForm(): ReactElement {
     <FormScreen
       title={t('title')}
       submitLabel={t('connect')}
-      onSubmit={submit}
+      onSubmit={submitForm}
       isSubmitting={isSubmitting}
       error={error}
     >
@@ -69,7 +69,7 @@ export function CardDavForm(): ReactElement {
         autoComplete="off"
         label={t('password')}
         hint={t('passwordHint')}
-        onSubmitEditing={submit}
+        onSubmitEditing={submitForm}
       />
       <GoogleContactsSection />
     </FormScreen>

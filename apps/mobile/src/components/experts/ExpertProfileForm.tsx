@@ -52,7 +52,12 @@ export function ExpertProfileForm({ profile }: { profile: ExpertProfile }): Reac
   const bioLength = countCharacters(useWatch({ control: form.control, name: 'bio' }));
 
   return (
-    <FormScreen title={t('profile.title')} onSubmit={form.submit} isSubmitting={form.isSubmitting} error={form.error}>
+    <FormScreen
+      title={t('profile.title')}
+      onSubmit={form.submitForm}
+      isSubmitting={form.isSubmitting}
+      error={form.error}
+    >
       {needsCard && (
         <Banner
           tone="warning"

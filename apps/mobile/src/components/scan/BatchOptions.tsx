@@ -49,7 +49,7 @@ export function BatchMemoChip({ value, onChange }: OptionProps): ReactElement {
   const [isOpen, setIsOpen] = useState(false);
   const { control, handleSubmit } = useForm({ resolver: zodResolver(memoFormSchema), values: { text: value } });
   const close = (): void => setIsOpen(false);
-  const submit = handleSubmit(({ text }) => {
+  const submitForm = handleSubmit(({ text }) => {
     onChange(text);
     close();
   });
@@ -67,7 +67,7 @@ export function BatchMemoChip({ value, onChange }: OptionProps): ReactElement {
         onClose={close}
         buttons={[
           { label: t('common:actions.cancel'), variant: 'text', onPress: close },
-          { label: t('common:actions.save'), onPress: () => void submit() },
+          { label: t('common:actions.save'), onPress: () => void submitForm() },
         ]}
       >
         <TextField control={control} name="text" label={t('memo.field')} hint={t('memo.hint')} multiline autoFocus />

@@ -28,11 +28,11 @@ export function ForgotPasswordScreen({ navigation }: ScreenProps<'ForgotPassword
         autoComplete="email"
         label={t('email')}
         enterKeyHint="send"
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
       <ErrorBanner error={form.error} />
       <Column gap="sm">
-        <Button label={t('forgot.submit')} onPress={form.submit} isLoading={form.isSubmitting} />
+        <Button label={t('forgot.submit')} onPress={form.submitForm} isLoading={form.isSubmitting} />
         <Button variant="secondary" label={t('forgot.haveCode')} onPress={() => navigation.navigate('ResetPassword')} />
         <Button variant="text" isCompact label={t('forgot.back')} onPress={() => navigation.popTo('SignIn')} />
       </Column>

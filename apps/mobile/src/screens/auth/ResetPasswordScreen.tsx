@@ -40,11 +40,11 @@ export function ResetPasswordScreen({ navigation }: ScreenProps<'ResetPassword'>
         label={t('newPassword')}
         hint={t('passwordHint', { minLength: MIN_PASSWORD_LENGTH })}
         enterKeyHint="go"
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
       <ErrorBanner error={form.error} />
       <Column gap="sm">
-        <Button label={t('reset.submit')} onPress={form.submit} isLoading={form.isSubmitting} />
+        <Button label={t('reset.submit')} onPress={form.submitForm} isLoading={form.isSubmitting} />
         <Button variant="secondary" label={t('verify.resend')} onPress={() => navigation.popTo('ForgotPassword')} />
         <Button
           variant="text"

@@ -40,11 +40,11 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>): ReactElemen
         kind="password"
         label={t('password')}
         enterKeyHint="go"
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
       <ErrorBanner error={form.error} />
       <Column gap="sm">
-        <Button label={t('signIn.submit')} onPress={form.submit} isLoading={form.isSubmitting} />
+        <Button label={t('signIn.submit')} onPress={form.submitForm} isLoading={form.isSubmitting} />
         <Button variant="secondary" label={t('signIn.signUp')} onPress={() => navigation.navigate('SignUp')} />
         <Button
           variant="text"

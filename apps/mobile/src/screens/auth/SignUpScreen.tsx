@@ -47,11 +47,11 @@ export function SignUpScreen({ navigation }: ScreenProps<'SignUp'>): ReactElemen
         label={t('password')}
         hint={t('passwordHint', { minLength: MIN_PASSWORD_LENGTH })}
         enterKeyHint="go"
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
       <ErrorBanner error={form.error} />
       <Column gap="sm">
-        <Button label={t('signUp.submit')} onPress={form.submit} isLoading={form.isSubmitting} />
+        <Button label={t('signUp.submit')} onPress={form.submitForm} isLoading={form.isSubmitting} />
         <Button variant="text" isCompact label={t('signUp.signIn')} onPress={() => navigation.popTo('SignIn')} />
       </Column>
     </AuthLayout>

@@ -27,7 +27,7 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
     <FormScreen
       title={t('email.title')}
       submitLabel={t('email.sendCode')}
-      onSubmit={form.submit}
+      onSubmit={form.submitForm}
       isSubmitting={form.isSubmitting}
       error={form.error}
     >
@@ -44,7 +44,7 @@ export function ChangeEmailScreen({ navigation }: ScreenProps<'ChangeEmail'>): R
         name="password"
         kind="password"
         label={t('auth:password')}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
     </FormScreen>
   );

@@ -23,7 +23,12 @@ export function ChangePasswordScreen(): ReactElement {
   });
 
   return (
-    <FormScreen title={t('password.title')} onSubmit={form.submit} isSubmitting={form.isSubmitting} error={form.error}>
+    <FormScreen
+      title={t('password.title')}
+      onSubmit={form.submitForm}
+      isSubmitting={form.isSubmitting}
+      error={form.error}
+    >
       <Text color="textMuted">{t('password.message')}</Text>
       <TextField
         control={form.control}
@@ -38,7 +43,7 @@ export function ChangePasswordScreen(): ReactElement {
         kind="newPassword"
         label={t('auth:newPassword')}
         hint={t('auth:passwordHint', { minLength: MIN_PASSWORD_LENGTH })}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
     </FormScreen>
   );

@@ -33,7 +33,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
       title={t('deleteAccount.title')}
       submitLabel={t('deleteAccount.title')}
       isDestructive
-      onSubmit={form.submit}
+      onSubmit={form.submitForm}
       isSubmitting={deleteAccount.isPending}
       error={form.error}
     >
@@ -48,7 +48,7 @@ export function DeleteAccountScreen({ navigation }: ScreenProps<'DeleteAccount'>
         name="password"
         kind="password"
         label={t('auth:password')}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
     </FormScreen>
   );

@@ -51,7 +51,7 @@ export function WorkEmailScreen({ navigation }: ScreenProps<'WorkEmail'>): React
     <FormScreen
       title={t('workEmail.title')}
       submitLabel={t('email.sendCode')}
-      onSubmit={form.submit}
+      onSubmit={form.submitForm}
       isSubmitting={form.isSubmitting}
       error={form.error}
     >
@@ -74,7 +74,7 @@ export function WorkEmailScreen({ navigation }: ScreenProps<'WorkEmail'>): React
         name="email"
         kind="email"
         label={t(workEmail ? 'email.newAddress' : 'workEmail.address')}
-        onSubmitEditing={form.submit}
+        onSubmitEditing={form.submitForm}
       />
     </FormScreen>
   );
