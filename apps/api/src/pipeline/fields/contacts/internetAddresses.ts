@@ -1,4 +1,5 @@
 import { parse as parseHostname } from 'tldts';
+import { listMatches } from '../text/scripts';
 import { sliceSegment, type Segment } from '../text/segments';
 import { getCoverage, tagText } from '../vocabulary/terms';
 import type { Contact } from './contact';
@@ -40,7 +41,7 @@ function findValueStart(text: string, match: RegExpExecArray, fieldKey: 'email' 
 }
 
 function findContacts(row: Segment, pattern: RegExp, fieldKey: 'email' | 'website'): Contact[] {
-  return [...row.text.matchAll(pattern)].map((match) => {
+  return listMatches(row.text, pattern).map((match) => {
     const start = findValueStart(row.text, match, fieldKey);
     const end = match.index + match[0].length;
     const label = findLabelBefore(row.text.slice(0, start), [fieldKey]);

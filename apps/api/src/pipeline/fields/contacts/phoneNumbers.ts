@@ -1,4 +1,4 @@
-import { countMatches } from '../text/scripts';
+import { countMatches, listMatches } from '../text/scripts';
 import { sliceSegment, type Segment } from '../text/segments';
 import { endsWithTerm, hasTerm, tagText, type Term, type TermCategory } from '../vocabulary/terms';
 import type { Contact } from './contact';
@@ -85,7 +85,7 @@ function isPlausibleWithoutLabel(number: string, textBefore: string, textAfter: 
 }
 
 function findNumberRanges(text: string): Range[] {
-  return [...text.matchAll(DIGIT_RUN)]
+  return listMatches(text, DIGIT_RUN)
     .flatMap(({ 0: run, index }) => splitDigitRun(text, { start: index + run.search(/\S/), end: index + run.length }))
     .filter(({ start, end }) => countDigits(text.slice(start, end)) >= MIN_DIGIT_COUNT);
 }

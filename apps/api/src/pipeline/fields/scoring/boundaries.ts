@@ -1,4 +1,4 @@
-import { CJK_CLASS, hasCjk, ICON_CLASS } from '../text/scripts';
+import { CJK_CLASS, hasCjk, ICON_CLASS, listMatches } from '../text/scripts';
 import { findTerms, tagText, type TaggedText, type TermCategory } from '../vocabulary/terms';
 
 /** A position in a row where one field may end and another begin. The separator runs from `start` to `end`. */
@@ -43,7 +43,7 @@ function findTermEdges(row: TaggedText): Boundary[] {
 }
 
 function findMatches(text: string, pattern: RegExp, cohesion: number): Boundary[] {
-  return [...text.matchAll(pattern)].map(({ 0: separator, index }) => ({
+  return listMatches(text, pattern).map(({ 0: separator, index }) => ({
     start: index,
     end: index + separator.length,
     cohesion,

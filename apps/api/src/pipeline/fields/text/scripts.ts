@@ -23,6 +23,16 @@ export function hasIcon(text: string): boolean {
   return Object.values(ICON_CHARACTERS).some((icon) => text.includes(icon));
 }
 
+/** As `matchAll`, which copies the global `pattern` and so compiles it again after every major garbage collection. */
+export function listMatches(text: string, pattern: RegExp): RegExpExecArray[] {
+  const matches: RegExpExecArray[] = [];
+  for (let match = pattern.exec(text); match; match = pattern.exec(text)) {
+    matches.push(match);
+    if (match[0] === '') pattern.lastIndex += String.fromCodePoint(text.codePointAt(match.index) ?? 0).length;
+  }
+  return matches;
+}
+
 /** `pattern` must have the global flag. */
 export function countMatches(text: string, pattern: RegExp): number {
   return text.match(pattern)?.length ?? 0;

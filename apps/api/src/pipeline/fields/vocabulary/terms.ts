@@ -1,4 +1,4 @@
-import { CJK_CLASS, foldText, ICON_CLASS } from '../text/scripts';
+import { CJK_CLASS, foldText, ICON_CLASS, listMatches } from '../text/scripts';
 import addresses from './addresses.json' with { type: 'json' };
 import companies from './companies.json' with { type: 'json' };
 import labels from './labels.json' with { type: 'json' };
@@ -41,7 +41,7 @@ const entriesByKey = new Map<string, Entry[]>();
 const keyPrefixes = new Set<string>();
 
 function tokenizeText(text: string): Token[] {
-  return [...text.matchAll(TOKEN)].map(({ 0: word, index }) => ({
+  return listMatches(text, TOKEN).map(({ 0: word, index }) => ({
     text: foldText(word),
     start: index,
     end: index + word.length,
