@@ -2,7 +2,7 @@ import { measureEvidence, type Evidence, type FieldInContext } from './evidence'
 import fittedWeights from './weights.json' with { type: 'json' };
 
 /** A field with a lower confidence goes to review. */
-export const REVIEW_THRESHOLD = 0.993;
+export const REVIEW_THRESHOLD = 0.985;
 
 /** Returns the output of a logistic model. */
 export function predictProbability(features: Record<string, number>, weights: Record<string, number>): number {

@@ -3,7 +3,7 @@ import { CROSS_CHECKS, type Agreement } from '../crossChecks';
 import type { FieldDraft, SideDraft } from '../drafts';
 import { isWellFormed } from '../fieldValues';
 import { hasOtherAccents, rateOddities } from '../repair/spelling';
-import { clampValue, getDistance, getExtent, getSizeRatio } from '../text/geometry';
+import { clampValue, getDistance, getExtent, getOrientedExtent, getSizeRatio } from '../text/geometry';
 import { hasCjk } from '../text/scripts';
 import type { Segment, SourceCharacter } from '../text/segments';
 import { getCoverage, tagText, type TermCategory } from '../vocabulary/terms';
@@ -78,6 +78,18 @@ function hasTouchingLeftover({ draft, side }: FieldInContext): boolean {
   );
 }
 
+/** Whether the detector split the end of the line off as a box of its own. */
+function hasDetachedEnding({ draft, side }: FieldInContext): boolean {
+  const { end, before, after, textSize, isVertical } = getExtent(draft.segment);
+  return side.leftovers.some((leftover) => {
+    const other = getOrientedExtent(leftover, isVertical);
+    const middle = (other.before + other.after) / 2;
+    return (
+      leftover.text.length <= 3 && before < middle && middle < after && Math.abs(other.start - end) < 0.6 * textSize
+    );
+  });
+}
+
 function sumLengths(segments: Segment[]): number {
   return segments.reduce((sum, { text }) => sum + text.length, 0);
 }
@@ -138,6 +150,7 @@ const ASSIGNMENT_MEASURES: Measures = {
     field.side.locale.language !== 'en' &&
     !hasCjk(field.draft.value) &&
     isField('fullName', 'company', 'title', 'department')(field),
+  detachedEnding: hasDetachedEnding,
   leftoverShare: ({ side }) => sumLengths(side.leftovers) / sumLengths(side.rows),
 };
 
