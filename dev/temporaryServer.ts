@@ -39,7 +39,8 @@ export async function startTemporaryServer(
 ): Promise<TemporaryServer> {
   const databaseUrl = await createTemporaryDatabase();
   const mediaDirectory = await mkdtemp(join(tmpdir(), 'deckle-media-'));
-  const server = createServer().listen(0, '127.0.0.1');
+  // The clients share this event loop. After they block it, an idle timeout would reset the socket that they reuse.
+  const server = createServer({ keepAliveTimeout: 0 }).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const url = `http://127.0.0.1:${(server.address() as AddressInfo).port}`;
   const mails: MailMessage[] = [];
