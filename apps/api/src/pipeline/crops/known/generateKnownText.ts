@@ -1,5 +1,6 @@
-import { PHONE_FIELD_KEYS, type CardLanguage, type FieldKey } from '@deckle/shared';
+import type { CardLanguage, FieldKey } from '@deckle/shared';
 import { randomInt } from 'node:crypto';
+import { isPhoneField } from '../../fields/fieldValues';
 import templates from './templates.json' with { type: 'json' };
 
 /**
@@ -17,7 +18,7 @@ export function generateKnownText(fieldKey: FieldKey, language: CardLanguage, pa
       .replace(/#/g, () => String(randomInt(10)))
       .replace(/\{(\w+)\}/g, (_placeholder, name: string) => expandSymbol(name));
   }
-  const symbol = PHONE_FIELD_KEYS.some((key) => key === fieldKey) ? 'number' : fieldKey;
+  const symbol = isPhoneField(fieldKey) ? 'number' : fieldKey;
   const text = expandSymbol(symbol + partition in grammar ? symbol + partition : symbol);
   return fieldKey === 'email' || fieldKey === 'website' ? text.toLowerCase() : text;
 }
